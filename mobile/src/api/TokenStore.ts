@@ -1,0 +1,6 @@
+/** Persistent storage of the session token. Any method may reject. */
+export interface TokenStore {
+  getToken(): Promise<string | null>;
+  setToken(token: string): Promise<void>;
+  deleteToken(): Promise<void>;
+}

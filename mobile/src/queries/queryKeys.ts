@@ -1,0 +1,15 @@
+/** The key prefix of each resource. Invalidating a prefix covers its lists and its records. */
+export const queryKeys = {
+  profile: ['profile'],
+  guestStay: ['guestStay'],
+  accessEvents: ['accessEvents'],
+  dashboard: ['dashboard'],
+  hotel: ['hotel'],
+  roomTypes: ['roomTypes'],
+  rooms: ['rooms'],
+  devices: ['devices'],
+  areas: ['areas'],
+  stays: ['stays'],
+} as const;
+
+export type ResourceName = keyof typeof queryKeys;

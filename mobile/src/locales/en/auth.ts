@@ -1,1 +1,15 @@
-export const auth = {};
+export const auth = {
+  tagline: 'Your phone is your room key',
+  title: 'Sign in',
+  instructions: 'Use the address on your booking. We will send you a code.',
+  email: 'E-mail',
+  sendCode: 'Send code',
+  sessionExpired: 'You were signed out on this phone. Sign in again to continue.',
+  codeTitle: 'Check your e-mail',
+  codeSentTo: 'We sent a %{length}-digit code to',
+  code: '%{length}-digit code',
+  verifying: 'Signing in',
+  resend: 'Send a new code',
+  resendIn: 'Send a new code in %{time}',
+  resent: 'We sent a new code',
+};

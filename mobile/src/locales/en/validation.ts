@@ -1,1 +1,27 @@
-export const validation = {};
+export const validation = {
+  summary: 'Check the marked fields.',
+  required: 'This field is required',
+  unchecked: 'Tick this box to continue',
+  invalid: 'Check this entry',
+  email: 'Enter an e-mail address such as name@example.com',
+  date: 'Choose a valid date',
+  minLength: 'Use at least %{min} characters',
+  maxLength: 'Use at most %{max} characters',
+  minValue: 'Enter %{min} or more',
+  maxValue: 'Enter %{max} or less',
+  minItems: 'Add at least %{min}',
+  maxItems: 'At most %{max} entries are allowed',
+  rules: {
+    control_characters: 'Remove line breaks and hidden characters',
+    sign_in_code: 'Enter all %{signInCodeLength} digits',
+    booking_code: 'A booking code has %{bookingCodeLength} letters or digits',
+    surname: 'Enter the surname as on the booking',
+    time: 'Enter a time such as 09:30',
+    timezone: 'Use a time zone such as Europe/Berlin',
+    phone: 'Use digits, spaces and + ( ) - only',
+    year_range: 'Choose a year from %{minYear} to %{maxYear}',
+    date_order: 'Check-out must be after check-in',
+    empty_interval: 'Opening and closing time must differ',
+    step: 'Enter a whole number',
+  },
+};

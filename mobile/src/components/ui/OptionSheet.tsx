@@ -1,0 +1,98 @@
+import Check from 'lucide-react-native/icons/check';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../context/LanguageContext';
+import { spacing } from '../../theme';
+import { EmptyState } from './EmptyState';
+import { Icon } from './Icon';
+import { ListItem } from './ListItem';
+import { filterOptions, type ChoiceProps, type OptionValue } from './options';
+import { SearchField } from './SearchField';
+import { Separator } from './Separator';
+import { Sheet } from './Sheet';
+import { ListSkeleton } from './Skeleton';
+
+const MIN_SEARCHABLE_OPTION_COUNT = 9;
+
+interface OptionSheetProps<Value extends OptionValue> extends Omit<
+  ChoiceProps<Value>,
+  'label' | 'disabled'
+> {
+  title: string;
+  /** Also called after `onChange`. */
+  onClose: () => void;
+  /** For a search on the server: receives the search term, and `options` is shown unfiltered. */
+  onSearch?: (searchTerm: string) => void;
+  loading?: boolean;
+}
+
+export function OptionSheet<Value extends OptionValue>({
+  title,
+  options,
+  value,
+  onChange,
+  onClose,
+  onSearch,
+  loading,
+}: OptionSheetProps<Value>) {
+  const { t } = useTranslation();
+  const [searchTerm, setSearchTerm] = useState('');
+  const isSearchable = Boolean(onSearch) || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
+  const localTerm = onSearch ? '' : searchTerm;
+  const matches = useMemo(() => filterOptions(options, localTerm), [options, localTerm]);
+
+  return (
+    <Sheet title={title} onClose={onClose} scrollable={false} fullHeight={isSearchable}>
+      {isSearchable && (
+        <View style={styles.inset}>
+          <SearchField
+            label={t('common.search')}
+            value={searchTerm}
+            onChangeText={(text) => {
+              setSearchTerm(text);
+              onSearch?.(text);
+            }}
+          />
+        </View>
+      )}
+      <FlatList
+        role="radiogroup"
+        aria-label={title}
+        data={matches}
+        keyExtractor={(option) => String(option.value)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.inset}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={
+          loading ? (
+            <ListSkeleton />
+          ) : (
+            <EmptyState
+              icon={SearchX}
+              title={t(searchTerm ? 'common.noMatches' : 'common.noOptions')}
+            />
+          )
+        }
+        renderItem={({ item }) => (
+          <ListItem
+            role="radio"
+            aria-checked={item.value === value}
+            title={item.label}
+            subtitle={item.description}
+            chevron={false}
+            accessory={item.value === value && <Icon icon={Check} color="accent" />}
+            onPress={() => {
+              onChange(item.value);
+              onClose();
+            }}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,10 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../../context/ThemeContext';
+
+export function Separator() {
+  return <View style={useStyles().line} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  line: { height: 1, backgroundColor: colors.border },
+}));

@@ -1,0 +1,15 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import type { Services } from './src/context/ServicesContext';
+import { readApiUrl } from './src/platform/apiUrl';
+import { NativeDateTimeInput } from './src/platform/NativeDateTimeInput';
+import { secureTokenStore } from './src/platform/secureTokenStore';
+
+const services: Services = {
+  apiUrl: readApiUrl(),
+  tokenStore: secureTokenStore,
+  DateTimeInput: NativeDateTimeInput,
+};
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,46 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useGuestStay } from '../hooks/useGuestStay';
+import { AccessScreen } from '../screens/Access/AccessScreen';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { MyStayScreen } from '../screens/MyStay/MyStayScreen';
+import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { RoomScreen } from '../screens/Room/RoomScreen';
+import { SCREEN_OPTIONS, useStackScreenOptions } from './screenOptions';
+import { TabBar } from './TabBar';
+import type { GuestStackParamList, GuestTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<GuestTabParamList>();
+const Stack = createNativeStackNavigator<GuestStackParamList>();
+
+interface GuestNavigatorProps {
+  /** True if the app launched signed in, false after a sign-in. */
+  isSessionRestored: boolean;
+}
+
+function GuestTabs({ isSessionRestored }: GuestNavigatorProps) {
+  const { data: stay, isFetched } = useGuestStay();
+  // The initial tab depends on the stay, which is normally cached.
+  if (isSessionRestored && stay === undefined && !isFetched) return <LaunchScreen />;
+  return (
+    <Tabs.Navigator
+      initialRouteName={isSessionRestored && stay ? 'Room' : 'MyStay'}
+      backBehavior="history"
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="MyStay" component={MyStayScreen} />
+      <Tabs.Screen name="Room" component={RoomScreen} />
+      <Tabs.Screen name="Access" component={AccessScreen} />
+      <Tabs.Screen name="Profile" component={ProfileScreen} />
+    </Tabs.Navigator>
+  );
+}
+
+export function GuestNavigator(props: GuestNavigatorProps) {
+  return (
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
+      <Stack.Screen name="GuestTabs">{() => <GuestTabs {...props} />}</Stack.Screen>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,39 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { AreasScreen } from '../screens/Areas/AreasScreen';
+import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
+import { StaysScreen } from '../screens/Stays/StaysScreen';
+import { SCREEN_OPTIONS, useStackScreenOptions } from './screenOptions';
+import { TabActionContext, type TabActions } from './TabActionContext';
+import { TabBar } from './TabBar';
+import type { StaffStackParamList, StaffTabParamList } from './types';
+
+const Tabs = createBottomTabNavigator<StaffTabParamList>();
+const Stack = createNativeStackNavigator<StaffStackParamList>();
+
+function StaffTabs() {
+  const [actions, setActions] = useState<TabActions>({});
+  return (
+    <TabActionContext value={setActions}>
+      <Tabs.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        tabBar={(props) => <TabBar {...props} actions={actions} />}
+      >
+        <Tabs.Screen name="Dashboard" component={DashboardScreen} />
+        <Tabs.Screen name="Rooms" component={RoomsScreen} />
+        <Tabs.Screen name="Areas" component={AreasScreen} />
+        <Tabs.Screen name="Stays" component={StaysScreen} />
+      </Tabs.Navigator>
+    </TabActionContext>
+  );
+}
+
+export function StaffNavigator() {
+  return (
+    <Stack.Navigator screenOptions={useStackScreenOptions()}>
+      <Stack.Screen name="StaffTabs" component={StaffTabs} />
+    </Stack.Navigator>
+  );
+}

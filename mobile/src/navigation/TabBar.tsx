@@ -42,7 +42,7 @@ export function TabBar({ state, navigation, insets, actions }: TabBarProps) {
       ]}
     >
       <BackgroundGradient />
-      <View style={[styles.content, !isNarrow && styles.inline]}>
+      <View style={[styles.content, actions && styles.wide, !isNarrow && styles.inline]}>
         <View role="tablist" style={[styles.pill, !isNarrow && styles.flexible]}>
           {state.routes.map((route) => (
             <TabButton
@@ -87,13 +87,14 @@ function BackgroundGradient() {
 
 const useStyles = createThemedStyles((colors) => ({
   container: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
-  gradient: { top: -spacing.xl, pointerEvents: 'none' },
+  gradient: { top: -spacing.sm, pointerEvents: 'none' },
   content: {
     ...columnStyle,
     flexDirection: 'column-reverse',
     gap: spacing.xs,
     pointerEvents: 'box-none',
   },
+  wide: { paddingHorizontal: spacing.md },
   inline: { flexDirection: 'row', alignItems: 'center' },
   pill: {
     ...floatingShadow,

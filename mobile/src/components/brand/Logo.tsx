@@ -3,11 +3,11 @@ import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../context/ThemeContext';
 
 /** A hotel key fob on its ring, on a rounded square of the key card's colour. */
-export function Logo({ size }: { size: number }) {
+export function Logo({ size }: { size: number | `${number}%` }) {
   const { colors } = useTheme();
   return (
-    <View aria-hidden>
-      <Svg width={size} height={size} viewBox="0 0 96 96">
+    <View aria-hidden style={{ height: size, aspectRatio: 1 }}>
+      <Svg width="100%" height="100%" viewBox="0 0 96 96">
         <Rect width={96} height={96} rx={26} fill={colors.keyCard} />
         <G transform="rotate(35 48 48)">
           <Circle cx={48} cy={22} r={11} fill="none" stroke={colors.keyCardText} strokeWidth={3} />

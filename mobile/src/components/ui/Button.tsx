@@ -65,7 +65,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
     borderRadius: radii.sheet,
   },
-  large: { minHeight: sizes.button, paddingHorizontal: spacing.xl },
+  large: { minWidth: 140, minHeight: sizes.button, paddingHorizontal: spacing.xl },
   primary: { backgroundColor: colors.accent },
   danger: { backgroundColor: colors.danger },
   plain: { backgroundColor: 'transparent' },

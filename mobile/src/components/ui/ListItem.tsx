@@ -10,6 +10,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 
 /** From this font scale on, trailing content moves below the text. */
 const STACKED_FONT_SCALE = 1.4;
+/** In a narrower window the text takes the space of the decorative icon. */
+const MIN_ICON_WINDOW_WIDTH = 350;
 
 export interface ListItemProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
@@ -45,7 +47,8 @@ export function ListItem({
   chevron,
   ...touchableProps
 }: ListItemProps) {
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = fontScale >= STACKED_FONT_SCALE;
   const isPressable = Boolean(touchableProps.onPress);
   const trailing = (
     <>
@@ -63,7 +66,8 @@ export function ListItem({
   );
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} color={iconColor} />)}
+      {leading ??
+        (icon && width >= MIN_ICON_WINDOW_WIDTH && <IconBadge icon={icon} color={iconColor} />)}
       <View style={styles.texts}>
         <Text color={titleColor}>{title}</Text>
         {subtitle ? (

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { spacing } from '../../theme';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
+import { IsolatedList } from './IsolatedList';
 import { ListItem } from './ListItem';
 import { filterOptions, type ChoiceProps, type OptionValue } from './options';
 import { SearchField } from './SearchField';
@@ -56,7 +57,7 @@ export function OptionSheet<Value extends OptionValue>({
           />
         </View>
       )}
-      <FlatList
+      <IsolatedList
         role="radiogroup"
         aria-label={title}
         data={matches}

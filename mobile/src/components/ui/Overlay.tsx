@@ -1,8 +1,9 @@
-import { useEffect, useId, useState, type PropsWithChildren } from 'react';
+import { useEffect, useState, type PropsWithChildren } from 'react';
 import { Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
-const mountedOverlayIds = new Set<string>();
+/** The `setIsCovered` function of each mounted Overlay, from bottom to top. */
+const overlayStack: ((isCovered: boolean) => void)[] = [];
 
 interface OverlayProps extends PropsWithChildren {
   label: string;
@@ -15,21 +16,28 @@ interface OverlayProps extends PropsWithChildren {
  * and dismissing two at once leaves one on screen, so a second Overlay is a FullWindowOverlay.
  */
 export function Overlay({ label, onRequestClose, children }: OverlayProps) {
-  const id = useId();
-  const [isStacked] = useState(() => mountedOverlayIds.size > 0);
+  const [isStacked] = useState(() => overlayStack.length > 0);
+  const [isCovered, setIsCovered] = useState(false);
 
   useEffect(() => {
-    mountedOverlayIds.add(id);
-    return () => void mountedOverlayIds.delete(id);
-  }, [id]);
+    overlayStack.at(-1)?.(true);
+    overlayStack.push(setIsCovered);
+    return () => {
+      overlayStack.splice(overlayStack.indexOf(setIsCovered), 1);
+      overlayStack.at(-1)?.(false);
+    };
+  }, []);
 
-  if (Platform.OS === 'ios' && isStacked) return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  if (Platform.OS === 'ios' && isStacked) {
+    return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  }
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
+      aria-hidden={isCovered}
       onRequestClose={onRequestClose}
     >
       {children}

@@ -46,6 +46,8 @@ export function ScreenFrame({
   const contentInset = footer ? 0 : bottomInset;
 
   const scrollProps: ScrollViewProps = {
+    // Content without a control must still scroll by keyboard.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       columnStyle,

@@ -26,7 +26,7 @@ export interface SheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
-  /** False if `children` has its own list, which then also applies the gutter. */
+  /** False if `children` has an IsolatedList, which then also applies the gutter. */
   scrollable?: boolean;
   fullHeight?: boolean;
 }

@@ -18,6 +18,7 @@ export * from './Heading';
 export * from './Icon';
 export * from './IconBadge';
 export * from './IconButton';
+export * from './IsolatedList';
 export * from './ListItem';
 export * from './ListScreen';
 export * from './Notice';

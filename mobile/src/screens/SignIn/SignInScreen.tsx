@@ -38,6 +38,7 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
         control={form.control}
         name="email"
         label={t('auth.email')}
+        placeholder="name@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

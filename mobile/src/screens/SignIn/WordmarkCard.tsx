@@ -12,7 +12,7 @@ export function WordmarkCard() {
   return (
     <View style={styles.card}>
       <View style={styles.logo}>
-        <Logo size={104} />
+        <Logo size="68%" />
       </View>
       <Text variant="display" color="keyCardText" allowFontScaling={false} style={styles.wordmark}>
         Stayfob
@@ -32,6 +32,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.keyCard,
     backgroundColor: colors.keyCard,
   },
-  logo: { position: 'absolute', top: spacing.xs, right: spacing.xxs },
+  logo: { position: 'absolute', inset: spacing.xs, alignItems: 'flex-end' },
   wordmark: { fontSize: 40, lineHeight: 50 },
 }));

@@ -1,0 +1,81 @@
+import { SECOND_MS } from '@stayfob/contracts';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import { describeError, type Logger } from '../utils/logger';
+import { isUnavailableError, throwQueryError } from './errors';
+
+export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
+export type Pool = NodePgDatabase & { $client: pg.Pool };
+export type Executor = Pool | Transaction;
+
+const CONNECTION_TIMEOUT_MS = 3 * SECOND_MS;
+
+/** `statement_timeout` is enforced by the server; `query_timeout` also covers a stalled connection. */
+function createClientConfig(url: string, timeoutMs: number): pg.ClientConfig {
+  return {
+    connectionString: url,
+    fallback_application_name: 'stayfob',
+    connectionTimeoutMillis: timeoutMs,
+    statement_timeout: timeoutMs,
+    query_timeout: timeoutMs + SECOND_MS / 2,
+    idle_in_transaction_session_timeout: 2 * timeoutMs,
+    keepAlive: true,
+  };
+}
+
+export class Database {
+  /** For HTTP requests and command replies. */
+  readonly pool: Pool;
+  /** For heartbeats, reports, socket handshakes and bulk jobs, so that no unlock queues behind them. */
+  readonly backgroundPool: Pool;
+
+  constructor(
+    private readonly url: string,
+    private readonly logger: Logger,
+  ) {
+    this.pool = this.createPool(10, CONNECTION_TIMEOUT_MS);
+    this.backgroundPool = this.createPool(4, 10 * SECOND_MS);
+  }
+
+  /** Returns an unconnected client outside the pools. */
+  createClient(): pg.Client {
+    return new pg.Client(createClientConfig(this.url, CONNECTION_TIMEOUT_MS));
+  }
+
+  /** Drizzle's own `transaction` would return a timed-out client to the pool mid-transaction. */
+  async runTransaction<Result>(
+    operation: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    const client = await this.pool.$client.connect().catch(throwQueryError);
+    let isClientReusable = false;
+    try {
+      await client.query('begin isolation level read committed').catch(throwQueryError);
+      const result = await operation(drizzle(client));
+      await client.query('commit').catch(throwQueryError);
+      isClientReusable = true;
+      return result;
+    } catch (error) {
+      if (!isUnavailableError(error)) {
+        await client.query('rollback').catch(throwQueryError);
+        isClientReusable = true;
+      }
+      throw error;
+    } finally {
+      client.release(!isClientReusable);
+    }
+  }
+
+  async close(): Promise<void> {
+    await Promise.all([this.pool.$client.end(), this.backgroundPool.$client.end()]);
+  }
+
+  private createPool(maxSize: number, timeoutMs: number): Pool {
+    const pool = new pg.Pool({ ...createClientConfig(this.url, timeoutMs), min: 2, max: maxSize });
+    const logError = (error: Error) => {
+      this.logger.debug(`database connection failed: ${describeError(error)}`);
+    };
+    // A checked-out client has no error listener from the pool, and would crash the process.
+    pool.on('error', logError).on('connect', (client) => client.on('error', logError));
+    return drizzle(pool);
+  }
+}

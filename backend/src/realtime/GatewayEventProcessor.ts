@@ -1,0 +1,83 @@
+import type { CommandReply, DeviceReport, Heartbeat } from '@stayfob/contracts';
+import { LRUCache } from 'lru-cache';
+import {
+  loadCommandTarget,
+  recordReply,
+  type CommandTarget,
+} from '../services/commandResultService';
+import type { ServiceContext } from '../services/context';
+import { recordReport } from '../services/deviceStateService';
+import type { DispatchEvent } from '../services/events';
+import { recordHeartbeat } from '../services/heartbeatService';
+import { KeyedQueue } from '../utils/KeyedQueue';
+
+interface DeviceWrite {
+  gateway_address: string;
+  execute: () => Promise<void>;
+}
+
+/** Stores gateway events: in arrival order for each device, and concurrently across devices. */
+export class GatewayEventProcessor {
+  /** Saves a read per reply. A miss, such as after a restart, reads the database. */
+  private readonly targetByCommandId = new LRUCache<string, CommandTarget>({ max: 10_000 });
+  private readonly lookupQueue = new KeyedQueue();
+  private readonly writeQueue = new KeyedQueue();
+
+  constructor(private readonly context: ServiceContext) {}
+
+  registerDispatch({ hotel_id, device_id, device_type, command }: DispatchEvent): void {
+    const { command_id, gateway_address } = command;
+    this.targetByCommandId.set(command_id, { hotel_id, device_id, device_type, gateway_address });
+  }
+
+  processReply(hotelId: string, reply: CommandReply): Promise<void> {
+    const receivedAt = this.context.clock.now();
+    return this.writeInOrder(hotelId, async () => {
+      const target = await this.takeCommandTarget(hotelId, reply.command_id);
+      return {
+        gateway_address: target.gateway_address,
+        execute: () => recordReply(this.context, target, reply, receivedAt),
+      };
+    });
+  }
+
+  processReport(hotelId: string, report: DeviceReport): Promise<void> {
+    return this.writeInOrder(hotelId, () =>
+      Promise.resolve({
+        gateway_address: report.gateway_address,
+        execute: () => recordReport(this.context, hotelId, report),
+      }),
+    );
+  }
+
+  /** One heartbeat per hotel at a time, so that one gateway cannot occupy the connection pool. */
+  processHeartbeat(hotelId: string, heartbeat: Heartbeat): Promise<void> {
+    return this.writeQueue.runTask(hotelId, () =>
+      recordHeartbeat(this.context, hotelId, heartbeat),
+    );
+  }
+
+  async waitUntilIdle(): Promise<void> {
+    await this.lookupQueue.waitUntilIdle();
+    await this.writeQueue.waitUntilIdle();
+  }
+
+  private async takeCommandTarget(hotelId: string, commandId: string): Promise<CommandTarget> {
+    const target = this.targetByCommandId.get(commandId);
+    if (target?.hotel_id !== hotelId) return loadCommandTarget(this.context, hotelId, commandId);
+    this.targetByCommandId.delete(commandId);
+    return target;
+  }
+
+  /** A reply names no device, so the lookups are serial: a slow one cannot reorder two writes. */
+  private async writeInOrder(
+    hotelId: string,
+    lookUpWrite: () => Promise<DeviceWrite>,
+  ): Promise<void> {
+    const { completion } = await this.lookupQueue.runTask(hotelId, async () => {
+      const { gateway_address, execute } = await lookUpWrite();
+      return { completion: this.writeQueue.runTask(`${hotelId} ${gateway_address}`, execute) };
+    });
+    await completion;
+  }
+}

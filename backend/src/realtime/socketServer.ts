@@ -1,0 +1,64 @@
+import type { Server as HttpServer } from 'node:http';
+import { SECOND_MS } from '@stayfob/contracts';
+import { Server, type Socket } from 'socket.io';
+import type { ServiceContext } from '../services/context';
+import type { ServerEvent } from '../services/events';
+import { createAppNamespace } from './appNamespace';
+import type { EventBus } from './EventBus';
+import { createGatewayNamespace } from './gatewayNamespace';
+
+/** Holds a heartbeat at its limits, so that a larger one is refused in its acknowledgement. */
+const MAX_MESSAGE_BYTES = 2_000_000;
+
+export function createSocketServer(
+  httpServer: HttpServer,
+  context: ServiceContext,
+  eventBus: EventBus,
+) {
+  const server = new Server(httpServer, {
+    transports: ['websocket'],
+    serveClient: false,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    // A dead link is detected within 20 s; the default is 45 s.
+    pingInterval: 10 * SECOND_MS,
+    pingTimeout: 10 * SECOND_MS,
+  });
+  const appNamespace = createAppNamespace(server, context);
+  const gatewayNamespace = createGatewayNamespace(server, context);
+
+  const connections = new Set<Socket['conn']>();
+  server.engine.on('connection', (connection: Socket['conn']) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
+
+  /** Unlike a disconnect, a closed transport makes clients reconnect, authenticate and refetch. */
+  function closeTransports(): void {
+    for (const connection of connections) connection.close();
+  }
+
+  function deliverEvent(event: ServerEvent): void {
+    switch (event.type) {
+      case 'dispatch':
+        return gatewayNamespace.emitCommand(event);
+      case 'app':
+        // Without LISTEN, a socket's session may have ended without this instance's knowledge.
+        return eventBus.isListening ? appNamespace.emitEvent(event) : undefined;
+      case 'revocation':
+        appNamespace.revokeCredential(event.credential_id);
+        return gatewayNamespace.revokeCredential(event.credential_id);
+    }
+  }
+
+  eventBus.on('event', deliverEvent).on('reconnect', closeTransports);
+
+  return {
+    disconnectExpiredSessions: () => appNamespace.disconnectExpired(context.clock.now()),
+    async close(): Promise<void> {
+      await gatewayNamespace.waitUntilIdle();
+      closeTransports();
+      // Events that arrived during the first wait.
+      await gatewayNamespace.waitUntilIdle();
+    },
+  };
+}

@@ -1,0 +1,19 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    // Each API test file opens up to 31 connections, and PostgreSQL's default limit is 100.
+    maxWorkers: 3,
+    testTimeout: 60_000,
+    hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{backend,contracts}/src/**/*.test.ts'] } },
+      { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
+    ],
+    coverage: {
+      include: ['backend/src/policies/*.ts'],
+      reporter: ['text'],
+      thresholds: { 100: true },
+    },
+  },
+});

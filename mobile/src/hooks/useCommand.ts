@@ -8,7 +8,7 @@ import {
 } from '@stayfob/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import { getRandomBytes } from 'expo-crypto';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 import { ApiError, type ApiErrorReason } from '../api/ApiError';
 import { useConnection } from '../context/ConnectionContext';
@@ -21,8 +21,8 @@ const FAILURE_DISPLAY_MS = 2 * MINUTE_MS;
 /** An older outcome arrives only after the app was suspended, when the door has long relocked. */
 const MAX_OUTCOME_AGE_MS = 30 * SECOND_MS;
 
-/** `action` and `params` are those of the newest command, and are absent while idle. */
-export type CommandState = { action?: CommandAction; params?: CommandParams } & (
+/** `deviceId`, `action` and `params` are those of the newest command, and are absent while idle. */
+export type CommandState = { deviceId?: string; action?: CommandAction; params?: CommandParams } & (
   | { status: 'idle' }
   | { status: 'pending' }
   | { status: 'rate_limited'; secondsLeft: number }
@@ -90,21 +90,28 @@ export function useCommand<Device extends DeviceSummary>(fetchedDevice: Device) 
     // The wall clock, because the monotonic clock pauses while the phone sleeps.
     const sentAt = Date.now();
     newestCommandId.current = id;
-    setState({ status: 'pending', action, params });
+    const request = { deviceId: device.id, action, params };
+    setState({ status: 'pending', ...request });
     const outcome = await submitCommand(id, action, params);
     if (newestCommandId.current === id) {
       const isOutdated = Date.now() - sentAt > MAX_OUTCOME_AGE_MS;
-      setState(isOutdated ? IDLE_STATE : { ...convertToState(outcome), action, params });
+      setState(isOutdated ? IDLE_STATE : { ...convertToState(outcome), ...request });
     }
     return outcome;
   }
+
+  const clearRefusal = useCallback(
+    () => setState((current) => (current.status === 'refused' ? IDLE_STATE : current)),
+    [],
+  );
 
   return {
     /** `fetchedDevice` with its live `online` and `state`. */
     device,
     /** False while the socket is disconnected or the device is offline. */
     isAvailable: isConnected && device.online,
-    state,
+    state: state.deviceId === device.id ? state : IDLE_STATE,
     sendCommand,
+    clearRefusal,
   };
 }

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { AccessLogScreen } from '../screens/AccessLog/AccessLogScreen';
 import { AreasScreen } from '../screens/Areas/AreasScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
@@ -34,6 +35,7 @@ export function StaffNavigator() {
   return (
     <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
+      <Stack.Screen name="AccessLog" component={AccessLogScreen} />
     </Stack.Navigator>
   );
 }

@@ -26,6 +26,8 @@ export type StaffTabParamList = {
 
 export type StaffStackParamList = {
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
+  /** The params are the initial filter. */
+  AccessLog: { room_id?: string; area_id?: string; stay_id?: string } | undefined;
 };
 
 export type TabName = keyof GuestTabParamList | keyof StaffTabParamList;

@@ -18,6 +18,7 @@ export const lightColors = {
   switchThumb: '#FFFFFF',
   scrim: '#0A151480',
   keyCard: '#0B4F4A',
+  keyCardField: '#FFFFFF1F',
   keyCardText: '#FFFFFF',
   keyCardSecondaryText: '#BFE0DB',
   keyCardProgress: '#E9C46A',

@@ -1,15 +1,18 @@
-import { MINUTE_MS, type GuestStayResponse } from '@stayfob/contracts';
+import { DAY_MS, MINUTE_MS, type GuestStayResponse } from '@stayfob/contracts';
+import { getLocalDate } from './localDate';
 
-/** Every UTC offset in use is a multiple of this step. */
-const UTC_OFFSET_STEP_MS = 15 * MINUTE_MS;
-
-/** Returns the start of the next calendar day in `timeZone`, also where DST skips 00:00. */
+/** Returns the start of the next calendar day in `timeZone`. */
 export function getNextMidnight(time: number, timeZone: string): number {
-  const dayFormat = new Intl.DateTimeFormat('en', { timeZone, day: 'numeric' });
-  const currentDay = dayFormat.format(time);
-  let midnight = Math.ceil(time / UTC_OFFSET_STEP_MS) * UTC_OFFSET_STEP_MS;
-  while (dayFormat.format(midnight) === currentDay) midnight += UTC_OFFSET_STEP_MS;
-  return midnight;
+  // A binary search, because a daylight-saving change can skip or repeat 00:00.
+  const currentDate = getLocalDate(time, timeZone);
+  let lowMinute = Math.floor(time / MINUTE_MS);
+  let highMinute = lowMinute + (2 * DAY_MS) / MINUTE_MS;
+  while (highMinute - lowMinute > 1) {
+    const middleMinute = Math.floor((lowMinute + highMinute) / 2);
+    if (getLocalDate(middleMinute * MINUTE_MS, timeZone) > currentDate) highMinute = middleMinute;
+    else lowMinute = middleMinute;
+  }
+  return highMinute * MINUTE_MS;
 }
 
 /** Returns the server time at which the response becomes outdated without any event. */

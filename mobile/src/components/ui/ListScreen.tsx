@@ -27,6 +27,8 @@ interface ListScreenProps<Item> extends ScreenOptions {
   renderItem: (item: Item) => ReactNode;
   /** Consecutive items with the same title share one heading and one card. */
   getSectionTitle?: (item: Item) => string;
+  /** The heading level of section titles. */
+  sectionLevel?: 2 | 3;
   /** Scrolls above the rows in every state, such as a search field and filters. */
   header?: ReactNode;
   empty: ReactNode;
@@ -38,6 +40,7 @@ export function ListScreen<Item extends { id: string }>({
   items = [],
   renderItem,
   getSectionTitle,
+  sectionLevel,
   header,
   empty,
   ...options
@@ -55,7 +58,9 @@ export function ListScreen<Item extends { id: string }>({
     const hasNext = isInSection(items[index + 1]);
     return (
       <View style={!hasPrevious && styles.sectionStart}>
-        {!hasPrevious && sectionTitle ? <Heading title={sectionTitle} /> : null}
+        {!hasPrevious && sectionTitle ? (
+          <Heading title={sectionTitle} level={sectionLevel} />
+        ) : null}
         <Card style={[hasPrevious && styles.squareTop, hasNext && styles.squareBottom]}>
           <View>
             {hasPrevious && <Separator />}

@@ -1,3 +1,115 @@
 import type { Translations } from '../types';
 
-export const access: Translations['access'] = {};
+export const access: Translations['access'] = {
+  roomNumber: 'Zimmer %{room}',
+  floor: 'Etage %{floor}',
+  until: 'Bis %{time}',
+  noStay: {
+    title: 'Kein aktiver Aufenthalt',
+    Room: 'Nach dem Check-in finden Sie hier Ihren Schlüssel und die Zimmersteuerung.',
+    Access: 'Nach dem Check-in finden Sie hier Aufzüge, Fitnessraum und weitere Bereiche.',
+    action: 'Zum Aufenthalt',
+  },
+  help: {
+    lockedOut: 'Ausgesperrt?',
+    stillLockedOut: 'Immer noch ausgesperrt?',
+    call: 'Hotel anrufen',
+    askFrontDesk: 'Wenden Sie sich an die Rezeption',
+    callFailed: 'Dieses Gerät kann nicht telefonieren. Die Nummer lautet %{phone}.',
+  },
+  expired: {
+    title: 'Ihr Zugang endete um %{time}',
+    hint: 'Ihr Schlüssel öffnet keine Türen mehr',
+    checkOut: 'Auschecken',
+    checkOutHint: 'Aufenthalt abschließen',
+    needMoreTime: 'Brauchen Sie mehr Zeit?',
+  },
+  unlock: {
+    action: 'Tür entriegeln',
+    hint: '1 Sekunde gedrückt halten',
+    screenReaderHint: 'Entriegelt die Tür nach einer Bestätigung',
+    holding: 'Weiter halten',
+    holdingHint: 'Entriegelt nach 1 Sekunde',
+    pending: 'Wird entriegelt…',
+    pendingHint: 'Bleiben Sie an der Tür',
+    opened: 'Tür geöffnet',
+    openedHint: 'Willkommen zurück',
+    confirmTitle: 'Zimmer %{room} entriegeln?',
+    confirmMessage: 'Die Tür wird sofort entriegelt, auch wenn Sie nicht davor stehen.',
+    confirm: 'Entriegeln',
+    connecting: 'Verbindung wird hergestellt…',
+    disconnected: 'Keine Verbindung',
+    disconnectedHint: 'Nutzen Sie mobile Daten oder ein anderes WLAN',
+    lockOffline: 'Das Schloss antwortet nicht',
+    noLock: 'Dieses Zimmer hat kein Handy-Schloss',
+    noLockHint: 'Das Hotel gibt Ihnen eine Schlüsselkarte',
+    doors: 'Tür',
+  },
+  rateLimited: {
+    title: 'In %{seconds}\u00a0s erneut versuchen',
+    hint: 'Der letzte Versuch ist zu kurz her',
+  },
+  failure: {
+    door: {
+      timeout: 'Die Tür antwortet nicht, bitte erneut versuchen',
+      failed: 'Die Tür ging nicht auf',
+      unknownHint: 'Die Tür ist vielleicht entriegelt. Drücken Sie zuerst die Klinke',
+    },
+    lift: {
+      timeout: 'Der Aufzug antwortet nicht, bitte erneut versuchen',
+      failed: 'Die Etage wurde nicht freigegeben',
+      unknownHint: 'Die Etage ist vielleicht freigegeben. Drücken Sie zuerst die Taste im Aufzug',
+    },
+    device: {
+      timeout: 'Das Gerät antwortet nicht, bitte erneut versuchen',
+      failed: 'Die Änderung wurde nicht ausgeführt',
+      unknownHint: 'Die Änderung wurde vielleicht ausgeführt. Prüfen Sie zuerst das Gerät',
+    },
+    unknown: 'Das Ergebnis ist unbekannt',
+    undeliveredHint:
+      'Die Verbindung war zu langsam. Versuchen Sie es erneut oder nutzen Sie mobile Daten',
+    causes: {
+      jammed: 'Das Schloss klemmt. Ziehen Sie die Tür heran und versuchen Sie es erneut',
+      low_battery: 'Die Batterie im Schloss ist schwach. Das Hotel muss sie wechseln',
+      deadbolt_engaged:
+        'Sie ist von innen verriegelt. Klopfen Sie oder bitten Sie das Hotel um Hilfe',
+      unreachable: 'Das Hotelsystem erreicht das Schloss nicht. Versuchen Sie es gleich erneut',
+      other:
+        'Es wurde eine Störung gemeldet. Versuchen Sie es erneut oder bitten Sie das Hotel um Hilfe',
+    },
+  },
+  area: {
+    open: 'Öffnen',
+    openNamed: '%{name} öffnen',
+    pending: 'Öffnet…',
+    opened: 'Geöffnet',
+    notResponding: 'Antwortet nicht',
+    emptyTitle: 'Ihr Schlüssel öffnet nur Ihr Zimmer',
+    emptyMessage: 'Das Hotel kann Bereiche wie Fitnessraum oder Pool freigeben.',
+  },
+  hours: {
+    openUntil: 'Offen bis %{time}',
+    alwaysOpen: 'Immer offen',
+    opensToday: 'Öffnet um %{time}',
+    opensTomorrow: 'Öffnet morgen %{time}',
+    opensLater: 'Öffnet %{time}',
+    closed: 'Geschlossen',
+    allDay: 'Ganztägig',
+    today: 'Heute %{hours}',
+    week: 'Öffnungszeiten',
+    weekHint: 'Zeigt die Öffnungszeiten der Woche',
+    hotelTime: 'Öffnungszeiten in der Ortszeit des Hotels',
+  },
+  lift: {
+    heading: {
+      one: 'Aufzug',
+      other: 'Aufzüge',
+    },
+    chooseFloor: 'Wählen Sie Ihre Etage',
+    ownFloorOnly: 'Zurzeit nur Ihre Etage',
+    ownFloor: 'Ihre Etage',
+    pending: 'Etage %{floor} wird freigegeben…',
+    ready: 'Etage %{floor} ist freigegeben. Drücken Sie die Taste im Aufzug.',
+    notGranted: 'Ihr Schlüssel gilt nicht für Etage %{floor}.',
+  },
+};

@@ -1,1 +1,72 @@
-export const accessLog = {};
+export const accessLog = {
+  title: 'Access log',
+  history: {
+    title: 'Your access history',
+    emptyTitle: 'Nothing here yet',
+    emptyMessage: 'Doors and lift floors you use during a stay appear here.',
+    emptyAction: 'Go to your key',
+  },
+  emptyTitle: 'No access events yet',
+  emptyMessage: 'Every unlock, lift floor and refusal is kept here for %{days} days.',
+  refresh: 'Refresh',
+  noMatchesMessage: 'Nothing in the last %{days} days matches these filters.',
+  filters: {
+    label: 'Filters',
+    clear: 'Clear filters',
+    room: 'Room',
+    area: 'Area',
+    guest: 'Guest',
+    result: 'Result',
+    granted: 'Granted',
+    denied: 'Denied',
+  },
+  target: {
+    room_door: 'Room %{name}',
+    room_device: 'Room %{name} controls',
+    lift_floor: '%{name}, floor %{floor}',
+  },
+  staffName: '%{name} (staff)',
+  deletedAccount: 'Deleted account',
+  pending: 'Waiting for a reply',
+  door: {
+    acked: 'Opened',
+    failed: 'Did not open',
+    timeout: 'Door did not respond',
+    lateSuccess: 'No response in time; the door replied %{delay} late that it had opened',
+    lateFailure: 'No response in time; the door replied %{delay} late that it had not opened',
+  },
+  lift: {
+    acked: 'Enabled',
+    failed: 'Not enabled',
+    timeout: 'Lift did not respond',
+    lateSuccess: 'No response in time; the lift replied %{delay} late that the floor was enabled',
+    lateFailure:
+      'No response in time; the lift replied %{delay} late that the floor was not enabled',
+  },
+  causes: {
+    jammed: 'Did not open: lock jammed',
+    low_battery: 'Did not open: low battery',
+    deadbolt_engaged: 'Did not open: bolted from the inside',
+    unreachable: 'Did not open: lock not reachable',
+  },
+  denial: {
+    guest: {
+      no_stay: 'You were not checked in',
+      expired: 'Your access had ended',
+      not_granted: 'Not included in your key',
+      outside_hours: 'Closed at that time',
+    },
+    staff: {
+      no_stay: 'Denied: not checked in',
+      expired: 'Denied: stay ended',
+      not_granted: 'Denied: no access',
+      outside_hours: 'Denied: outside hours',
+    },
+  },
+  details: {
+    person: 'Who',
+    time: 'When',
+    deviceMessage: 'Message from the device',
+    filterByPerson: "Show this person's activity",
+  },
+};

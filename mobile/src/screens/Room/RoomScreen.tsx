@@ -1,7 +1,17 @@
-import { Screen } from '../../components/ui';
-import { useTranslation } from '../../context/LanguageContext';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import { ActiveStayScreen } from '../../components/access/ActiveStayScreen';
+import { KeyCard } from '../../components/keyCard/KeyCard';
+import { Skeleton } from '../../components/ui';
+import { radii } from '../../theme';
 
 export function RoomScreen() {
-  const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Room')} />;
+  return (
+    <ActiveStayScreen
+      tab="Room"
+      emptyIcon={BedDouble}
+      skeleton={<Skeleton height={366} radius={radii.keyCard} />}
+    >
+      {(stay) => <KeyCard stay={stay} />}
+    </ActiveStayScreen>
+  );
 }

@@ -10,5 +10,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => ({
+  io: () => new (jest.requireActual('./FakeSocket').FakeSocket)(),
+}));
+jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 
 setUpTests();

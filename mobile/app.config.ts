@@ -14,7 +14,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
   ],
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL as string | undefined },
 };
 
 export default config;

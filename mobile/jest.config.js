@@ -1,3 +1,6 @@
+// The phone's time zone differs from UTC and from the hotel's in every test.
+process.env.TZ = 'America/New_York';
+
 const UNTRANSPILED_PACKAGE_PREFIXES = [
   'react-native',
   '@react-native',

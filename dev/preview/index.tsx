@@ -5,7 +5,8 @@ import { registerRootComponent } from 'expo';
 import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { browserTokenStore } from './browserTokenStore';
 
-const apiUrl = new URLSearchParams(location.search).get('api') ?? process.env.EXPO_PUBLIC_API_URL;
+const defaultApiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const apiUrl = new URLSearchParams(location.search).get('api') ?? defaultApiUrl;
 if (!apiUrl) throw new Error('Set EXPO_PUBLIC_API_URL or the query parameter api');
 
 const services: Services = {

@@ -3,6 +3,11 @@ import { setUpTests } from 'react-native-reanimated';
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -14,5 +19,9 @@ jest.mock('socket.io-client', () => ({
   io: () => new (jest.requireActual('./FakeSocket').FakeSocket)(),
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
+
+jest.mock('socket.io-client', () => ({
+  io: () => new (jest.requireActual('./FakeSocket').FakeSocket)(),
+}));
 
 setUpTests();

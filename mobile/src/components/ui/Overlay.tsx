@@ -37,7 +37,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
-      aria-hidden={isCovered}
+      // iOS and Android hide a covered Modal from screen readers themselves.
+      aria-hidden={Platform.OS === 'web' && isCovered}
       onRequestClose={onRequestClose}
     >
       {children}

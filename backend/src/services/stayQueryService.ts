@@ -57,7 +57,7 @@ function containsText(column: SQLWrapper, text: string | SQL): SQL | undefined {
   return text === '' ? undefined : sql`strpos(${column}, ${text}) > 0`;
 }
 
-function matchesSearch({ executor, hotelId }: ReadScope, search: string): SQL | undefined {
+function createSearchCondition({ executor, hotelId }: ReadScope, search: string): SQL | undefined {
   const matchingRoomIds = executor
     .select({ id: rooms.id })
     .from(rooms)
@@ -95,7 +95,7 @@ export async function listStays(scope: ReadScope, query: StayQuery): Promise<Pag
     scope,
     pagination.condition,
     matchOptional(stays.status, query.status),
-    query.search ? matchesSearch(scope, query.search) : undefined,
+    query.search ? createSearchCondition(scope, query.search) : undefined,
     query.today && isDueOn(query.today, await getHotelDate(scope)),
   )
     .orderBy(...pagination.order)

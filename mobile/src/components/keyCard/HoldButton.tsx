@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { useState } from 'react';
 import { Pressable, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useDelayedFlag } from '../../hooks/useDelayedFlag';
 import { radii } from '../../theme';
@@ -52,7 +52,8 @@ export function HoldButton({
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_POINTER_DRIFT)
     .runOnJS(true)
-    .onBegin(() => {
+    .onBegin(({ pointerType }) => {
+      if (pointerType === PointerType.KEY) return;
       setPointerState('down');
       if (disabled) return;
       playHaptic('press');
@@ -61,7 +62,8 @@ export function HoldButton({
     .onStart(() => {
       if (ringMode === 'filling') onHoldComplete();
     })
-    .onFinalize(() => {
+    .onFinalize(({ pointerType }) => {
+      if (pointerType === PointerType.KEY) return;
       setPointerState('released');
       onHoldChange(false);
     });

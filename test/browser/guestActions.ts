@@ -1,0 +1,40 @@
+import { expect, type Page } from '@playwright/test';
+
+export const COMMAND_URL = '**/devices/*/commands';
+
+export function getUnlockButton(page: Page) {
+  return page.getByRole('button', { name: 'Unlock door' });
+}
+
+export function openTab(page: Page, name: string) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}
+
+export async function startHold(page: Page) {
+  await expect(getUnlockButton(page)).toBeEnabled();
+  await getUnlockButton(page).hover();
+  await page.mouse.down();
+}
+
+/** Holds Unlock until the command is sent. */
+export async function holdUnlock(page: Page) {
+  await Promise.all([page.waitForRequest(COMMAND_URL), startHold(page)]);
+  await page.mouse.up();
+}
+
+/** Returns an array that collects the body of each command request. */
+export function recordCommandRequests(page: Page) {
+  const bodies: any[] = [];
+  page.on('request', (request) => {
+    if (request.url().endsWith('/commands')) bodies.push(request.postDataJSON());
+  });
+  return bodies;
+}
+
+/** Sets the page's visibility, from which react-native-web derives AppState. */
+export function setVisibility(page: Page, state: 'visible' | 'hidden') {
+  return page.evaluate(`
+    Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  `);
+}

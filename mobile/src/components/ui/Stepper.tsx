@@ -4,8 +4,9 @@ import Plus from 'lucide-react-native/icons/plus';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { spacing } from '../../theme';
+import { clampValue } from '../../utils/clampValue';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export interface StepperProps {
   /** Names the group and its buttons: "Increase <label>". */
@@ -14,6 +15,8 @@ export interface StepperProps {
   range: ValueRange;
   onChange: (value: number) => void;
   formatValue?: (value: number) => string;
+  valueVariant?: TextProps['variant'];
+  valueColor?: TextProps['color'];
   disabled?: boolean;
 }
 
@@ -23,12 +26,14 @@ export function Stepper({
   range,
   onChange,
   formatValue = String,
+  valueVariant = 'figure',
+  valueColor,
   disabled,
 }: StepperProps) {
   const { t } = useTranslation();
 
   function changeValue(delta: number) {
-    const nextValue = Math.min(range.max, Math.max(range.min, value + delta));
+    const nextValue = clampValue(value + delta, range);
     onChange(nextValue);
     AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
   }
@@ -41,7 +46,7 @@ export function Stepper({
         disabled={disabled || value <= range.min}
         onPress={() => changeValue(-range.step)}
       />
-      <Text variant="figure" align="center" style={styles.value}>
+      <Text variant={valueVariant} color={valueColor} align="center" style={styles.value}>
         {formatValue(value)}
       </Text>
       <IconButton

@@ -32,6 +32,7 @@ export * from './SelectField';
 export * from './Separator';
 export * from './Sheet';
 export * from './Skeleton';
+export * from './Slider';
 export * from './Spinner';
 export * from './Stepper';
 export * from './Switch';

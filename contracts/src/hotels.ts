@@ -22,19 +22,25 @@ export interface Hotel {
   terms: string | null;
 }
 
-function isTimezoneName(timeZone: string): boolean {
+/** Returns `timeZone` in its standard letter case, or undefined if it is not an IANA name. */
+function findTimezoneName(timeZone: string): string | undefined {
+  // Intl also accepts fixed offsets and ambiguous abbreviations: it reads BST as Asia/Dhaka.
+  if (!/\/|^utc$/i.test(timeZone)) return undefined;
   try {
-    // Fixed offsets such as +01:00 are excluded: Node 24 accepts them and Node 20 does not.
-    return /^[a-z]/i.test(new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone);
+    const name = new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
+    // Intl replaces some current names with former ones, such as Asia/Calcutta.
+    return name.toLowerCase() === timeZone.toLowerCase() ? name : timeZone;
   } catch {
-    return false;
+    return undefined;
   }
 }
 
-export const timezoneSchema = nameSchema.refine(
-  isTimezoneName,
-  describeRule('timezone', 'must be an IANA time zone name, such as Europe/Berlin'),
-);
+export const timezoneSchema = nameSchema
+  .refine(
+    findTimezoneName,
+    describeRule('timezone', 'must be an IANA time zone name, such as Europe/Berlin'),
+  )
+  .overwrite((timeZone) => findTimezoneName(timeZone) ?? timeZone);
 
 const convertEmptyToNull = (text: string | null) => (text === '' ? null : text);
 

@@ -9,7 +9,7 @@ export function normalizeSurname(surname: string): string {
       // Lower case first, so that U+1E9E becomes ß and then SS.
       .toLowerCase()
       .toUpperCase()
-      .replace(/[\u0300-\u036f]/g, '')
+      .replace(/[\u0300-\u036f]|\p{Variation_Selector}/gu, '')
       // U+02B9 to U+02BF are apostrophes that Unicode classifies as letters.
       .replace(/[^\p{L}\p{M}\p{N}]|[\u02b9-\u02bf]/gu, '')
       .replace(/Ø/g, 'O')

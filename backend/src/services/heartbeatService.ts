@@ -7,7 +7,7 @@ import { devices } from '../models/Device';
 import { deviceHeartbeats } from '../models/DeviceHeartbeat';
 import { isCheckedIn, stays } from '../models/Stay';
 import { isAreaListed } from '../policies/access';
-import { HIDDEN_STATE } from '../policies/deviceState';
+import { getHeartbeatCutoff, HIDDEN_STATE } from '../policies/deviceState';
 import type { ServiceContext } from './context';
 import { hasOnlineStatus } from './deviceQueryService';
 import { createAppEvent, type AppEvent } from './events';
@@ -31,15 +31,13 @@ async function createAreaGuestEvents(
     .innerJoin(stays, and(eq(stays.hotel_id, areas.hotel_id), isCheckedIn))
     .leftJoin(areaGrants, and(eq(areaGrants.stay_id, stays.id), eq(areaGrants.area_id, areas.id)))
     .where(inArray(areas.id, areaIds));
-  return rows
-    .filter(isAreaListed)
-    .map(({ guest_user_id, area }) =>
-      createAppEvent({ guest_user_id }, 'device:state', {
-        device_id: area.device_id,
-        online,
-        ...HIDDEN_STATE,
-      }),
-    );
+  return rows.filter(isAreaListed).map(({ guest_user_id, area }) =>
+    createAppEvent({ guest_user_id }, 'device:state', {
+      device_id: area.device_id,
+      online,
+      ...HIDDEN_STATE,
+    }),
+  );
 }
 
 async function publishOnlineChange(
@@ -72,12 +70,12 @@ async function publishOnlineChange(
 
 // Locks in device_id order, so that heartbeats with overlapping addresses cannot deadlock.
 const storeHeartbeat = defineStatement<
-  { hotel_id: string; gateway_addresses: string[]; now: Instant },
+  { hotel_id: string; gateway_addresses: string[]; now: Instant; cutoff: Instant },
   { device_id: string }
 >(
   'store_heartbeat',
   `with previous as (
-    select device_id, online from device_heartbeats
+    select device_id, online and last_seen > $cutoff as online from device_heartbeats
     where device_id = any (array (
       select (select id from devices
         where hotel_id = $hotel_id and gateway_address = address and deleted_at is null)
@@ -96,12 +94,13 @@ export async function recordHeartbeat(
   hotelId: string,
   { gateway_addresses }: Heartbeat,
 ): Promise<void> {
-  const now = context.clock.now().toISOString();
+  const now = context.clock.now();
   for (let offset = 0; offset < gateway_addresses.length; offset += BATCH_SIZE) {
     const changes = await storeHeartbeat(context.database.backgroundPool, {
       hotel_id: hotelId,
       gateway_addresses: gateway_addresses.slice(offset, offset + BATCH_SIZE),
-      now,
+      now: now.toISOString(),
+      cutoff: getHeartbeatCutoff(now).toISOString(),
     });
     await publishOnlineChange(context, changes, true);
   }

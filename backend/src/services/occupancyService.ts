@@ -20,19 +20,18 @@ function overlapsStay(stay: StayPeriod): SQL | undefined {
   );
 }
 
+function isCurrentStay({ hotel, now }: WriteScope, stay: StayRow): boolean {
+  return stay.status === 'checked_in' || !hasAccessEnded(stay.ends_on, hotel, now);
+}
+
 /** Returns the stays that match `condition` and are `checked_in`, or `booked` and not ended. */
-export async function listCurrentStays(
-  { executor, hotel, now }: WriteScope,
-  condition: SQL,
-): Promise<StayRow[]> {
-  const rows = await executor
+export async function listCurrentStays(scope: WriteScope, condition: SQL): Promise<StayRow[]> {
+  const rows = await scope.executor
     .select()
     .from(stays)
-    .where(and(eq(stays.hotel_id, hotel.id), isUnfinished, condition))
+    .where(and(eq(stays.hotel_id, scope.hotelId), isUnfinished, condition))
     .orderBy(stays.starts_on);
-  return rows.filter(
-    (stay) => stay.status === 'checked_in' || !hasAccessEnded(stay.ends_on, hotel, now),
-  );
+  return rows.filter((stay) => isCurrentStay(scope, stay));
 }
 
 export function createRoomReservedError(
@@ -49,16 +48,20 @@ export function createRoomReservedError(
 
 /** Throws `in_use` if another stay holds the stay's room for one of its nights. */
 export async function verifyRoomAvailable(
-  { executor }: WriteScope,
-  stay: StayPeriod & { room_id?: string | null },
+  scope: WriteScope,
+  stay: StayPeriod & Partial<Pick<StayRow, 'room_id' | 'status'>>,
 ): Promise<void> {
   if (!stay.room_id) return;
-  const [conflict] = await executor
+  const overlaps = await scope.executor
     .select({ stay: stays, roomNumber: rooms.number })
     .from(stays)
     .innerJoin(rooms, eq(rooms.id, stays.room_id))
     .where(and(eq(stays.room_id, stay.room_id), overlapsStay(stay)))
     .orderBy(stays.starts_on);
+  // A guest who moves takes only the remaining nights, which an ended booking does not hold.
+  const conflict = overlaps.find(
+    (overlap) => stay.status !== 'checked_in' || isCurrentStay(scope, overlap.stay),
+  );
   if (conflict) throw createRoomReservedError(conflict.roomNumber, conflict.stay);
 }
 

@@ -44,10 +44,12 @@ export const multilineSchema = z
 export const nameSchema = lineSchema.min(1).max(MAX_NAME_LENGTH);
 
 /** Removes the invisible format characters (Unicode category Cf) that pasted text often contains. */
+export const removeFormatCharacters = (text: string) => text.replace(/\p{Cf}/gu, '');
+
 export const emailSchema = z
   .string()
   .normalize('NFKC')
-  .overwrite((text) => text.replace(/\p{Cf}/gu, ''))
+  .overwrite(removeFormatCharacters)
   .trim()
   .toLowerCase()
   .min(1)

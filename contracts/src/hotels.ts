@@ -3,6 +3,7 @@ import {
   lineSchema,
   multilineSchema,
   nameSchema,
+  removeFormatCharacters,
   timeSchema,
   type Instant,
   type LocalDate,
@@ -46,7 +47,7 @@ const convertEmptyToNull = (text: string | null) => (text === '' ? null : text);
 
 const phoneSchema = lineSchema
   .max(MAX_NAME_LENGTH)
-  .overwrite((text) => text.replace(/\p{Cf}/gu, ''))
+  .overwrite(removeFormatCharacters)
   .refine(
     (text) => text === '' || (/^[\d\s\p{Pd}+()./]+$/u.test(text) && /\d/.test(text)),
     describeRule('phone', 'must contain digits, and otherwise only spaces and + ( ) . / -'),

@@ -6,6 +6,7 @@ import {
   floorListSchema,
   idSchema,
   lineSchema,
+  removeFormatCharacters,
   type Instant,
   type LocalDate,
 } from './fields';
@@ -77,7 +78,7 @@ export type StayUpdate = z.output<typeof stayUpdateSchema>;
 
 export const stayQuerySchema = pageQuerySchema.extend({
   status: z.enum(STAY_STATUSES).optional(),
-  search: lineSchema.max(MAX_EMAIL_LENGTH).optional(),
+  search: lineSchema.overwrite(removeFormatCharacters).trim().max(MAX_EMAIL_LENGTH).optional(),
   /** Selects the stays that the dashboard counts for the current date. */
   today: z.enum(['arrivals', 'departures']).optional(),
 });

@@ -1,4 +1,4 @@
-import type { HotelCreate, StayCreate } from '@stayfob/contracts';
+import type { HotelCreate, Stay, StayCreate } from '@stayfob/contracts';
 import { listDevices } from '../../backend/src/services/deviceQueryService';
 import { createGatewayKey } from '../../backend/src/services/gatewayKeyService';
 import {
@@ -12,7 +12,7 @@ import { addStaff } from '../../backend/src/services/staffService';
 import { createEquippedRoom, createSampleAreas } from '../../dev/seed/property';
 import { SAMPLE_HOTEL } from '../../dev/seed/seedDatabase';
 import type { SimulatorOptions } from '../../dev/simulator/GatewaySimulator';
-import { requireSuccess } from './apiClient';
+import { requireSuccess, type ApiClient } from './apiClient';
 import type { TestSystem } from './testSystem';
 
 async function createProperty(scope: WriteScope) {
@@ -35,6 +35,12 @@ async function createProperty(scope: WriteScope) {
       room_type_id: roomType.id,
     }),
   };
+}
+
+export function requestCheckIn(guest: ApiClient, stay: Stay, overrides?: object) {
+  const { id, booking_code, surname } = stay;
+  const body = { booking_code, surname, guests: 2, terms_accepted: true, ...overrides };
+  return guest.post(`/stays/${id}/checkin`, body);
 }
 
 /**
@@ -81,13 +87,7 @@ export async function createTestHotel(
       stay,
       claimStay: (overrides?: object) =>
         guest.post('/stays/claim', { ...credentials, ...overrides }),
-      checkIn: (overrides?: object) =>
-        guest.post(`/stays/${stay.id}/checkin`, {
-          ...credentials,
-          guests: 2,
-          terms_accepted: true,
-          ...overrides,
-        }),
+      checkIn: (overrides?: object) => requestCheckIn(guest, stay, overrides),
     };
   }
 

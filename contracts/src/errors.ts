@@ -52,7 +52,7 @@ export type ErrorDetail =
   /** `invalid_status`: the stay's status does not permit the operation. */
   | { code: 'stay_status'; status: StayStatus }
   /** `duplicate`: another record of the hotel has the same value in `field`. */
-  | { code: 'duplicate_value'; field: 'number' | 'gateway_address' | 'name' }
+  | { code: 'duplicate_value'; field: 'number' | 'gateway_address' }
   /** `checkin_not_open`. */
   | { code: 'checkin_opens'; checkin_opens_at: Instant }
   /** `deadline_exceeded`. */

@@ -24,7 +24,7 @@ export const hotel: Hotel = {
 
 export const guestUser: User = {
   id: 'user-1',
-  email: 'a.guest@example.test',
+  email: 'guest@example.com',
   display_name: 'Alex Test',
   role: 'guest',
   hotel_id: null,
@@ -35,7 +35,7 @@ export const guestUser: User = {
 export const staffUser: User = {
   ...guestUser,
   id: 'user-2',
-  email: 'staff@example.test',
+  email: 'staff@example.com',
   role: 'staff',
   hotel_id: hotel.id,
 };

@@ -20,8 +20,4 @@ jest.mock('socket.io-client', () => ({
 }));
 jest.mock('expo-crypto', () => ({ getRandomBytes: jest.requireActual('node:crypto').randomBytes }));
 
-jest.mock('socket.io-client', () => ({
-  io: () => new (jest.requireActual('./FakeSocket').FakeSocket)(),
-}));
-
 setUpTests();

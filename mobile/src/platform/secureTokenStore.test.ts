@@ -2,19 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 import { secureTokenStore } from './secureTokenStore';
 
-jest.mock(
-  'expo-secure-store',
-  () => {
-    const keychain = new Map();
-    return {
-      WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
-      getItemAsync: jest.fn((key) => keychain.get(key) ?? null),
-      setItemAsync: jest.fn((key, value) => keychain.set(key, value)),
-      deleteItemAsync: jest.fn((key) => keychain.delete(key)),
-    };
-  },
-  { virtual: true },
-);
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'whenUnlockedThisDeviceOnly',
+    getItemAsync: jest.fn((key) => keychain.get(key) ?? null),
+    setItemAsync: jest.fn((key, value) => keychain.set(key, value)),
+    deleteItemAsync: jest.fn((key) => keychain.delete(key)),
+  };
+});
 
 beforeEach(() => secureTokenStore.setToken('token-1'));
 

@@ -2,6 +2,11 @@ import type { Translations } from '../types';
 
 export const errors: Translations['errors'] = {
   loadTitle: 'Laden fehlgeschlagen',
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Starten Sie Stayfob neu. Falls das wieder passiert, hilft die Rezeption weiter.',
+    restart: 'Neu starten',
+  },
   reasons: {
     network: 'Keine Verbindung. Prüfen Sie WLAN oder mobile Daten und versuchen Sie es erneut.',
     invalid_request:
@@ -68,6 +73,5 @@ export const errors: Translations['errors'] = {
   duplicateValue: {
     number: 'Ein anderes Zimmer hat bereits diese Nummer. Wählen Sie eine andere.',
     gateway_address: 'Ein anderes Gerät hat bereits diese Gateway-Adresse. Wählen Sie eine andere.',
-    name: 'Dieser Name ist bereits vergeben. Wählen Sie einen anderen.',
   },
 };

@@ -1,5 +1,10 @@
 export const errors = {
   loadTitle: 'Could not load this',
+  crash: {
+    title: 'Something went wrong',
+    message: 'Restart Stayfob to continue. If this keeps happening, the front desk can help.',
+    restart: 'Restart',
+  },
   reasons: {
     network: 'No connection. Check your Wi-Fi or mobile data and try again.',
     invalid_request: 'Some details were not accepted. Check them and try again.',
@@ -54,6 +59,5 @@ export const errors = {
   duplicateValue: {
     number: 'Another room has this number. Choose a different one.',
     gateway_address: 'Another device has this gateway address. Choose a different one.',
-    name: 'This name is already in use. Choose a different one.',
   },
 };

@@ -2,6 +2,11 @@ import type { Translations } from '../types';
 
 export const errors: Translations['errors'] = {
   loadTitle: 'No se ha podido cargar',
+  crash: {
+    title: 'Algo ha fallado',
+    message: 'Reinicie Stayfob para continuar. Si vuelve a ocurrir, recepción puede ayudarle.',
+    restart: 'Reiniciar',
+  },
   reasons: {
     network: 'No hay conexión. Revise el wifi o los datos móviles e inténtelo de nuevo.',
     invalid_request: 'Algunos datos no son válidos. Revíselos e inténtelo de nuevo.',
@@ -60,6 +65,5 @@ export const errors: Translations['errors'] = {
   duplicateValue: {
     number: 'Otra habitación tiene este número. Elija uno distinto.',
     gateway_address: 'Otro dispositivo tiene esta dirección de pasarela. Elija una distinta.',
-    name: 'Este nombre ya está en uso. Elija uno distinto.',
   },
 };

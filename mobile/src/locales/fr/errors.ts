@@ -2,6 +2,12 @@ import type { Translations } from '../types';
 
 export const errors: Translations['errors'] = {
   loadTitle: 'Chargement impossible',
+  crash: {
+    title: 'Un problème est survenu',
+    message:
+      'Redémarrez Stayfob pour continuer. Si cela se reproduit, la réception peut vous aider.',
+    restart: 'Redémarrer',
+  },
   reasons: {
     network: 'Pas de connexion. Vérifiez le Wi-Fi ou les données mobiles, puis réessayez.',
     invalid_request: 'Certaines informations ont été refusées. Vérifiez-les, puis réessayez.',
@@ -63,6 +69,5 @@ export const errors: Translations['errors'] = {
     number: 'Une autre chambre porte ce numéro. Choisissez-en un autre.',
     gateway_address:
       'Un autre appareil utilise cette adresse de passerelle. Choisissez-en une autre.',
-    name: 'Ce nom est déjà utilisé. Choisissez-en un autre.',
   },
 };

@@ -2,6 +2,12 @@ import type { Translations } from '../types';
 
 export const errors: Translations['errors'] = {
   loadTitle: 'Yüklenemedi',
+  crash: {
+    title: 'Bir sorun oluştu',
+    message:
+      'Devam etmek için Stayfob’u yeniden başlatın. Sorun sürerse resepsiyon yardımcı olabilir.',
+    restart: 'Yeniden başlat',
+  },
   reasons: {
     network: 'Bağlantı yok. Wi-Fi veya mobil verinizi kontrol edip yeniden deneyin.',
     invalid_request: 'Bazı bilgiler kabul edilmedi. Kontrol edip yeniden deneyin.',
@@ -60,6 +66,5 @@ export const errors: Translations['errors'] = {
   duplicateValue: {
     number: 'Bu numara başka bir odaya ait. Farklı bir numara seçin.',
     gateway_address: 'Bu ağ geçidi adresi başka bir cihaza ait. Farklı bir adres seçin.',
-    name: 'Bu ad zaten kullanılıyor. Farklı bir ad seçin.',
   },
 };

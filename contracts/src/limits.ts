@@ -10,6 +10,8 @@ export const HEARTBEAT_TIMEOUT_MS = 180 * SECOND_MS;
 export const AUTOMATIC_CHECKOUT_DELAY_MS = 2 * HOUR_MS;
 export const ACCESS_LOG_RETENTION_DAYS = 180;
 export const EMAIL_QUEUE_RETENTION_DAYS = 30;
+/** No sign-in or booking limit depends on an older attempt. */
+export const ATTEMPT_RETENTION_MS = DAY_MS;
 export const SESSION_LIFETIME_DAYS = { guest: 90, staff: 14 } as const;
 export const DEFAULT_CHECKIN_TIME = '12:00';
 

@@ -29,9 +29,6 @@ const LIMITS_BY_SCOPE = {
 
 export type AttemptScope = keyof typeof LIMITS_BY_SCOPE;
 
-/** No limit depends on an older attempt. */
-export const ATTEMPT_RETENTION_MS = DAY_MS;
-
 function getLimitDelayMs(limit: AttemptLimit, agesMs: number[]): number {
   // An attempt more than one window in the future predates a clock correction, and is ignored.
   const countedAgesMs = agesMs.filter((ageMs) => ageMs > -limit.windowMs).slice(0, limit.count);

@@ -1,5 +1,10 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { ACCESS_LOG_RETENTION_DAYS, DAY_MS, EMAIL_QUEUE_RETENTION_DAYS } from '@stayfob/contracts';
+import {
+  ACCESS_LOG_RETENTION_DAYS,
+  ATTEMPT_RETENTION_MS,
+  DAY_MS,
+  EMAIL_QUEUE_RETENTION_DAYS,
+} from '@stayfob/contracts';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { AnyPgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { matchSubquery } from '../database/statements';
@@ -9,7 +14,6 @@ import { commands } from '../models/Command';
 import { queuedEmails } from '../models/QueuedEmail';
 import { sessions } from '../models/Session';
 import { signInCodes } from '../models/SignInCode';
-import { ATTEMPT_RETENTION_MS } from '../policies/attemptLimits';
 import { addMilliseconds } from '../utils/clock';
 import type { DatabaseContext } from './context';
 

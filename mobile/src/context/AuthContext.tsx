@@ -30,6 +30,7 @@ interface AuthContextValue {
   /** Handles an `unauthenticated` refusal of the current token. */
   expireSession: () => void;
   updateUser: (update: ProfileUpdate) => Promise<void>;
+  deleteUser: () => Promise<void>;
 }
 
 interface SessionState {
@@ -105,6 +106,10 @@ export function AuthProvider({
         queryClient.setQueryData(profileQuery.queryKey, (cachedUser) =>
           cachedUser?.id === updatedUser.id ? updatedUser : undefined,
         );
+      },
+      deleteUser: async () => {
+        await profileApi.deleteAccount();
+        await endSession(false);
       },
     }),
     [

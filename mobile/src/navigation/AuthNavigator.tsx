@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { SignInCodeScreen } from '../screens/SignIn/SignInCodeScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { useStackScreenOptions } from './screenOptions';
@@ -11,6 +12,7 @@ export function AuthNavigator() {
     <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="SignIn" component={SignInScreen} />
       <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,9 +2,11 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useGuestStay } from '../hooks/useGuestStay';
 import { AccessScreen } from '../screens/Access/AccessScreen';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { MyStayScreen } from '../screens/MyStay/MyStayScreen';
 import { ProfileScreen } from '../screens/Profile/ProfileScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { RoomScreen } from '../screens/Room/RoomScreen';
 import { SCREEN_OPTIONS, useStackScreenOptions } from './screenOptions';
 import { TabBar } from './TabBar';
@@ -41,6 +43,8 @@ export function GuestNavigator(props: GuestNavigatorProps) {
   return (
     <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="GuestTabs">{() => <GuestTabs {...props} />}</Stack.Screen>
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,8 +2,10 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { AccessLogScreen } from '../screens/AccessLog/AccessLogScreen';
+import { AccountScreen } from '../screens/Account/AccountScreen';
 import { AreasScreen } from '../screens/Areas/AreasScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
+import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
 import { StaysScreen } from '../screens/Stays/StaysScreen';
 import { SCREEN_OPTIONS, useStackScreenOptions } from './screenOptions';
@@ -36,6 +38,8 @@ export function StaffNavigator() {
     <Stack.Navigator screenOptions={useStackScreenOptions()}>
       <Stack.Screen name="StaffTabs" component={StaffTabs} />
       <Stack.Screen name="AccessLog" component={AccessLogScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,13 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 export type AuthStackParamList = {
   SignIn: undefined;
   SignInCode: { email: string; resendDelaySeconds: number };
+  Privacy: undefined;
+};
+
+/** The screens that ProfileSettings opens. */
+type ProfileParamList = {
+  Account: undefined;
+  Privacy: undefined;
 };
 
 export type GuestTabParamList = {
@@ -13,7 +20,7 @@ export type GuestTabParamList = {
   Profile: undefined;
 };
 
-export type GuestStackParamList = {
+export type GuestStackParamList = ProfileParamList & {
   GuestTabs: NavigatorScreenParams<GuestTabParamList> | undefined;
 };
 
@@ -24,7 +31,7 @@ export type StaffTabParamList = {
   Stays: undefined;
 };
 
-export type StaffStackParamList = {
+export type StaffStackParamList = ProfileParamList & {
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
   /** The params are the initial filter. */
   AccessLog: { room_id?: string; area_id?: string; stay_id?: string } | undefined;

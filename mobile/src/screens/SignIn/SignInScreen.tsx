@@ -48,6 +48,12 @@ export function SignInScreen({ navigation }: StackScreenProps<'SignIn'>) {
       />
       <Notice variant="error" message={errorMessage} />
       <Button label={t('auth.sendCode')} loading={isPending} onPress={() => void submitForm()} />
+      <Button
+        label={t('privacy.title')}
+        variant="plain"
+        compact
+        onPress={() => navigation.navigate('Privacy')}
+      />
     </Screen>
   );
 }

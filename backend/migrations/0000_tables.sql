@@ -92,6 +92,7 @@ CREATE TABLE "devices" (
 --> statement-breakpoint
 CREATE TABLE "device_heartbeats" (
 	"device_id" uuid PRIMARY KEY NOT NULL,
+	"hotel_id" uuid NOT NULL,
 	"last_seen" timestamp(3) with time zone,
 	"online" boolean DEFAULT false NOT NULL
 );
@@ -216,7 +217,7 @@ ALTER TABLE "commands" ADD CONSTRAINT "commands_device" FOREIGN KEY ("device_id"
 ALTER TABLE "devices" ADD CONSTRAINT "devices_hotel_id_hotels_id_fk" FOREIGN KEY ("hotel_id") REFERENCES "public"."hotels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_room" FOREIGN KEY ("room_id","hotel_id") REFERENCES "public"."rooms"("id","hotel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_area" FOREIGN KEY ("area_id","hotel_id") REFERENCES "public"."areas"("id","hotel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "device_heartbeats" ADD CONSTRAINT "device_heartbeats_device_id_devices_id_fk" FOREIGN KEY ("device_id") REFERENCES "public"."devices"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "device_heartbeats" ADD CONSTRAINT "device_heartbeats_device" FOREIGN KEY ("device_id","hotel_id") REFERENCES "public"."devices"("id","hotel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "gateway_keys" ADD CONSTRAINT "gateway_keys_hotel_id_hotels_id_fk" FOREIGN KEY ("hotel_id") REFERENCES "public"."hotels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "queued_emails" ADD CONSTRAINT "queued_emails_stay_id_stays_id_fk" FOREIGN KEY ("stay_id") REFERENCES "public"."stays"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rooms" ADD CONSTRAINT "rooms_hotel_id_hotels_id_fk" FOREIGN KEY ("hotel_id") REFERENCES "public"."hotels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -242,6 +243,7 @@ CREATE INDEX "commands_pending" ON "commands" USING btree ("expires_at") WHERE s
 CREATE INDEX "commands_failed" ON "commands" USING btree ("hotel_id","created_at","id") WHERE status in ('failed', 'timeout');--> statement-breakpoint
 CREATE UNIQUE INDEX "devices_gateway_address" ON "devices" USING btree ("hotel_id","gateway_address") WHERE deleted_at is null;--> statement-breakpoint
 CREATE INDEX "devices_room_id_index" ON "devices" USING btree ("room_id");--> statement-breakpoint
+CREATE INDEX "device_heartbeats_hotel_id_index" ON "device_heartbeats" USING btree ("hotel_id");--> statement-breakpoint
 CREATE INDEX "queued_emails_next_attempt_at_index" ON "queued_emails" USING btree ("next_attempt_at");--> statement-breakpoint
 CREATE INDEX "queued_emails_stay_id_index" ON "queued_emails" USING btree ("stay_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rooms_number" ON "rooms" USING btree ("hotel_id",lower(number)) WHERE deleted_at is null;--> statement-breakpoint
@@ -252,7 +254,7 @@ CREATE INDEX "sign_in_codes_email_index" ON "sign_in_codes" USING btree ("email"
 CREATE UNIQUE INDEX "stays_checked_in_room" ON "stays" USING btree ("room_id") WHERE status = 'checked_in';--> statement-breakpoint
 CREATE UNIQUE INDEX "stays_checked_in_user" ON "stays" USING btree ("guest_user_id") WHERE status = 'checked_in';--> statement-breakpoint
 CREATE INDEX "stays_checked_in_ends_on" ON "stays" USING btree ("ends_on","hotel_id") WHERE status = 'checked_in';--> statement-breakpoint
-CREATE INDEX "stays_hotel_id_starts_on_id_index" ON "stays" USING btree ("hotel_id","starts_on","id");--> statement-breakpoint
+CREATE INDEX "stays_search" ON "stays" USING btree ("hotel_id","starts_on","id","guest_email","surname_key","booking_code","room_id","status");--> statement-breakpoint
 CREATE INDEX "stays_hotel_id_status_starts_on_id_index" ON "stays" USING btree ("hotel_id","status","starts_on","id");--> statement-breakpoint
 CREATE INDEX "stays_hotel_id_ends_on_index" ON "stays" USING btree ("hotel_id","ends_on");--> statement-breakpoint
 CREATE INDEX "stays_room_id_ends_on_index" ON "stays" USING btree ("room_id","ends_on");

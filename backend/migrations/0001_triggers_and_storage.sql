@@ -28,3 +28,7 @@ ALTER TABLE areas ADD CONSTRAINT areas_device FOREIGN KEY (device_id, hotel_id)
 ALTER TABLE device_heartbeats SET (fillfactor = 45);
 --> statement-breakpoint
 ALTER TABLE devices SET (fillfactor = 80);
+--> statement-breakpoint
+-- target_id determines hotel_id. Otherwise the planner multiplies their selectivities, expects few
+-- rows, and sorts an area's whole log for one page.
+CREATE STATISTICS access_events_target_hotel (dependencies) ON hotel_id, target_id FROM access_events;

@@ -52,7 +52,17 @@ export const stays = pgTable(
     index('stays_checked_in_ends_on')
       .on(table.ends_on, table.hotel_id)
       .where(sql`status = 'checked_in'`),
-    index().on(table.hotel_id, table.starts_on, table.id),
+    // The trailing columns let a search run as an index-only scan.
+    index('stays_search').on(
+      table.hotel_id,
+      table.starts_on,
+      table.id,
+      table.guest_email,
+      table.surname_key,
+      table.booking_code,
+      table.room_id,
+      table.status,
+    ),
     index().on(table.hotel_id, table.status, table.starts_on, table.id),
     index().on(table.hotel_id, table.ends_on),
     index().on(table.room_id, table.ends_on),

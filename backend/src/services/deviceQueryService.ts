@@ -1,6 +1,6 @@
 import type { Device, DeviceQuery } from '@stayfob/contracts';
-import { and, count, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
-import { getOnlyRow, matchOptional } from '../database/statements';
+import { and, eq, getTableColumns, gt, inArray, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
+import { matchOptional } from '../database/statements';
 import { areas } from '../models/Area';
 import { devices } from '../models/Device';
 import { deviceHeartbeats } from '../models/DeviceHeartbeat';
@@ -16,9 +16,10 @@ export const deviceLocationName = sql<string>`coalesce(
   (select ${rooms.number} from ${rooms} where ${rooms.id} = ${devices.room_id}),
   (select ${areas.name} from ${areas} where ${areas.id} = ${devices.area_id}))`;
 
-export function hasOnlineStatus(online: boolean, now: Date): SQL {
+export function hasOnlineStatus(online: boolean, now: Date): SQL | undefined {
   const cutoff = getHeartbeatCutoff(now).toISOString();
-  return sql`coalesce(${deviceHeartbeats.last_seen} > ${cutoff}, false) = ${online}`;
+  const { last_seen } = deviceHeartbeats;
+  return online ? gt(last_seen, cutoff) : or(isNull(last_seen), lte(last_seen, cutoff));
 }
 
 async function selectDevices(
@@ -32,7 +33,10 @@ async function selectDevices(
       last_seen: deviceHeartbeats.last_seen,
     })
     .from(devices)
-    .innerJoin(deviceHeartbeats, eq(deviceHeartbeats.device_id, devices.id))
+    .innerJoin(
+      deviceHeartbeats,
+      and(eq(deviceHeartbeats.device_id, devices.id), eq(deviceHeartbeats.hotel_id, hotelId)),
+    )
     .where(and(isHotelRecord(devices, hotelId), condition))
     .orderBy(devices.id);
   return rows.map((row) => ({ ...row, online: isDeviceOnline(row.last_seen, now) }));
@@ -55,11 +59,9 @@ export async function getDevice(scope: ReadScope, id: string): Promise<Device> {
   return requireRecord(await selectDevices(scope, eq(devices.id, id)), 'device_id', id);
 }
 
-export async function countOfflineDevices({ executor, hotelId, now }: ReadScope): Promise<number> {
-  const rows = await executor
-    .select({ deviceCount: count() })
-    .from(devices)
-    .innerJoin(deviceHeartbeats, eq(deviceHeartbeats.device_id, devices.id))
-    .where(and(isHotelRecord(devices, hotelId), hasOnlineStatus(false, now)));
-  return getOnlyRow(rows).deviceCount;
+export function countOfflineDevices({ executor, hotelId, now }: ReadScope): Promise<number> {
+  return executor.$count(
+    deviceHeartbeats,
+    and(eq(deviceHeartbeats.hotel_id, hotelId), hasOnlineStatus(false, now)),
+  );
 }

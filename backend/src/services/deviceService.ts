@@ -1,5 +1,5 @@
 import type { Device, DeviceCreate, DeviceUpdate } from '@stayfob/contracts';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { getOnlyRow, updateRow } from '../database/statements';
 import { devices } from '../models/Device';
 import { deviceHeartbeats } from '../models/DeviceHeartbeat';
@@ -22,7 +22,7 @@ export async function insertDevice(
     .returning()
     .catch(rethrowDuplicateAddress);
   const { id } = getOnlyRow(rows);
-  await executor.insert(deviceHeartbeats).values({ device_id: id });
+  await executor.insert(deviceHeartbeats).values({ device_id: id, hotel_id: hotelId });
   return id;
 }
 
@@ -52,10 +52,13 @@ export async function markDevicesDeleted(
   { executor, hotelId, now }: WriteScope,
   condition: SQL,
 ): Promise<void> {
-  await executor
+  const rows = await executor
     .update(devices)
     .set({ deleted_at: now.toISOString() })
-    .where(and(isHotelRecord(devices, hotelId), condition));
+    .where(and(isHotelRecord(devices, hotelId), condition))
+    .returning({ id: devices.id });
+  const ids = rows.map((row) => row.id);
+  await executor.delete(deviceHeartbeats).where(inArray(deviceHeartbeats.device_id, ids));
 }
 
 export async function createDevice(scope: WriteScope, values: DeviceCreate): Promise<Device> {

@@ -19,7 +19,7 @@ import {
   type SQLWrapper,
 } from 'drizzle-orm';
 import { createPagination } from '../database/pagination';
-import { matchOptional } from '../database/statements';
+import { matchOptional, matchSubquery } from '../database/statements';
 import { areaGrants } from '../models/AreaGrant';
 import { rooms } from '../models/Room';
 import { roomTypes } from '../models/RoomType';
@@ -38,7 +38,7 @@ const stayGrants = sql<Stay['grants']>`(
   select coalesce(json_agg(${areaGrants} order by ${areaGrants.id}), '[]')
   from ${areaGrants} where ${areaGrants.stay_id} = ${stays.id})`;
 
-function selectStays({ executor, hotelId }: ReadScope, ...conditions: (SQL | undefined)[]) {
+function selectStays({ executor, hotelId }: ReadScope, condition: SQL) {
   return executor
     .select({
       ...stayColumns,
@@ -49,7 +49,7 @@ function selectStays({ executor, hotelId }: ReadScope, ...conditions: (SQL | und
     .from(stays)
     .innerJoin(roomTypes, eq(roomTypes.id, stays.room_type_id))
     .leftJoin(rooms, eq(rooms.id, stays.room_id))
-    .where(and(eq(stays.hotel_id, hotelId), ...conditions));
+    .where(and(eq(stays.hotel_id, hotelId), condition));
 }
 
 /** Uses strpos and not LIKE, so that `%` and `_` in `text` are literal. */
@@ -91,15 +91,23 @@ export async function getHotelDate({ executor, hotelId, now }: ReadScope): Promi
 export async function listStays(scope: ReadScope, query: StayQuery): Promise<Page<Stay>> {
   const direction = query.status === 'booked' ? 'ascending' : 'descending';
   const pagination = createPagination(stays, 'starts_on', direction, query);
-  const rows = await selectStays(
-    scope,
-    pagination.condition,
-    matchOptional(stays.status, query.status),
-    query.search ? createSearchCondition(scope, query.search) : undefined,
-    query.today && isDueOn(query.today, await getHotelDate(scope)),
-  )
+  const pageIds = scope.executor
+    .select({ id: stays.id })
+    .from(stays)
+    .where(
+      and(
+        eq(stays.hotel_id, scope.hotelId),
+        pagination.condition,
+        matchOptional(stays.status, query.status),
+        query.search ? createSearchCondition(scope, query.search) : undefined,
+        query.today && isDueOn(query.today, await getHotelDate(scope)),
+      ),
+    )
     .orderBy(...pagination.order)
     .limit(pagination.rowLimit);
+  const rows = await selectStays(scope, matchSubquery(stays.id, pageIds)).orderBy(
+    ...pagination.order,
+  );
   return pagination.createPage(rows);
 }
 

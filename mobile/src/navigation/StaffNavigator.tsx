@@ -7,7 +7,9 @@ import { AreasScreen } from '../screens/Areas/AreasScreen';
 import { DashboardScreen } from '../screens/Dashboard/DashboardScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { RoomsScreen } from '../screens/Rooms/RoomsScreen';
+import { StayDetailScreen } from '../screens/StayDetail/StayDetailScreen';
 import { StaysScreen } from '../screens/Stays/StaysScreen';
+import { TodayStaysScreen } from '../screens/Stays/TodayStaysScreen';
 import { SCREEN_OPTIONS, useStackScreenOptions } from './screenOptions';
 import { TabActionContext, type TabActions } from './TabActionContext';
 import { TabBar } from './TabBar';
@@ -40,6 +42,8 @@ export function StaffNavigator() {
       <Stack.Screen name="AccessLog" component={AccessLogScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="StayDetail" component={StayDetailScreen} />
+      <Stack.Screen name="TodayStays" component={TodayStaysScreen} />
     </Stack.Navigator>
   );
 }

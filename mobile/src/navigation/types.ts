@@ -35,6 +35,8 @@ export type StaffStackParamList = ProfileParamList & {
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
   /** The params are the initial filter. */
   AccessLog: { room_id?: string; area_id?: string; stay_id?: string } | undefined;
+  StayDetail: { stayId: string };
+  TodayStays: { today: 'arrivals' | 'departures' };
 };
 
 export type TabName = keyof GuestTabParamList | keyof StaffTabParamList;

@@ -34,3 +34,25 @@ export function addDays(date: LocalDate, dayCount: number): LocalDate {
 export function countDays(start: LocalDate, end: LocalDate): number {
   return (Date.parse(end) - Date.parse(start)) / DAY_MS;
 }
+
+/** Returns the wall clock of `timeZone` at `time`, in epoch milliseconds as if it were UTC. */
+function getWallTime(time: number, timeZone: string): number {
+  return Date.parse(`${getLocalDate(time, timeZone)}T${getLocalTime(time, timeZone)}:00Z`);
+}
+
+/**
+ * Returns the first instant at which the wall clock of `timeZone` reads `time` on `date`, or
+ * undefined if a daylight-saving change skips that time.
+ */
+export function findInstant(
+  date: LocalDate,
+  time: LocalTime,
+  timeZone: string,
+): Instant | undefined {
+  const wallTime = Date.parse(`${date}T${time}:00Z`);
+  // The UTC offset at the result equals that of the previous or of the next day.
+  const match = [wallTime - DAY_MS, wallTime + DAY_MS]
+    .map((sampleTime) => wallTime - (getWallTime(sampleTime, timeZone) - sampleTime))
+    .find((candidate) => getWallTime(candidate, timeZone) === wallTime);
+  return match === undefined ? undefined : new Date(match).toISOString();
+}

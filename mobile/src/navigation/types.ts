@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Booking, ClaimRequest } from '@stayfob/contracts';
 
 export type AuthStackParamList = {
   SignIn: undefined;
@@ -14,7 +15,7 @@ type ProfileParamList = {
 };
 
 export type GuestTabParamList = {
-  MyStay: undefined;
+  MyStay: { scannedCode?: string } | undefined;
   Room: undefined;
   Access: undefined;
   Profile: undefined;
@@ -22,6 +23,9 @@ export type GuestTabParamList = {
 
 export type GuestStackParamList = ProfileParamList & {
   GuestTabs: NavigatorScreenParams<GuestTabParamList> | undefined;
+  Scan: undefined;
+  CheckIn: { booking: Booking; claim: ClaimRequest };
+  CheckOut: undefined;
 };
 
 export type StaffTabParamList = {

@@ -1,5 +1,5 @@
-import type { DeviceSummary, GuestStayResponse } from '@stayfob/contracts';
-import { queryOptions } from '@tanstack/react-query';
+import type { DeviceSummary, GuestStay, GuestStayResponse } from '@stayfob/contracts';
+import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import { guestStayApi } from '../api/guestStayApi';
 import { deviceStore } from '../realtime/deviceStore';
 import { serverClock } from '../utils/serverClock';
@@ -20,3 +20,12 @@ export const guestStayQuery = queryOptions({
   queryKey: queryKeys.guestStay,
   queryFn: ({ signal }) => loadGuestStay(() => guestStayApi.getStay({ signal })),
 });
+
+/** Stores the result of a check-in or check-out. An earlier request in flight would overwrite it. */
+export async function storeGuestStay(queryClient: QueryClient, stay: GuestStay | null) {
+  await queryClient.cancelQueries({ queryKey: guestStayQuery.queryKey });
+  queryClient.setQueryData(guestStayQuery.queryKey, {
+    stay,
+    server_time: new Date(serverClock.getTime()).toISOString(),
+  });
+}

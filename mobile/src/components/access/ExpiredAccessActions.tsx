@@ -14,7 +14,7 @@ export function ExpiredAccessActions({ hotel }: { hotel: Hotel }) {
         icon={LogOut}
         title={t('access.expired.checkOut')}
         subtitle={t('access.expired.checkOutHint')}
-        onPress={() => navigation.popTo('GuestTabs', { screen: 'MyStay' })}
+        onPress={() => navigation.navigate('CheckOut')}
       />
       <HelpItem hotel={hotel} title={t('access.expired.needMoreTime')} />
     </Card>

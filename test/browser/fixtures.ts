@@ -41,6 +41,13 @@ export async function expectNoAxeViolations(page: Page) {
   ).toEqual([]);
 }
 
+export async function expectNoAxeViolationsInBothThemes(page: Page) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expectNoAxeViolations(page);
+  }
+}
+
 interface Fixtures {
   system: TestSystem;
   hotel: TestHotel;

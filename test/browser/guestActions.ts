@@ -38,3 +38,20 @@ export function setVisibility(page: Page, state: 'visible' | 'hidden') {
     document.dispatchEvent(new Event('visibilitychange'));
   `);
 }
+
+export async function findBooking(page: Page, bookingCode: string, surname: string) {
+  await page.getByRole('textbox', { name: 'Booking code' }).fill(bookingCode);
+  await page.getByRole('textbox', { name: 'Surname' }).fill(surname);
+  const response = page.waitForResponse('**/stays/claim');
+  await page.getByRole('button', { name: 'Find my booking' }).click();
+  return response;
+}
+
+export function getCheckInButton(page: Page) {
+  return page.getByRole('button', { name: 'Check in', exact: true });
+}
+
+export async function confirmCheckIn(page: Page) {
+  await page.getByRole('checkbox', { name: 'I agree to the terms' }).check();
+  await getCheckInButton(page).click();
+}

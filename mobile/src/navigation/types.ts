@@ -37,6 +37,13 @@ export type StaffTabParamList = {
 
 export type StaffStackParamList = ProfileParamList & {
   StaffTabs: NavigatorScreenParams<StaffTabParamList> | undefined;
+  Settings: undefined;
+  RoomTypes: undefined;
+  OfflineDevices: undefined;
+  FailedCommands: undefined;
+  RoomDetail: { roomId: string };
+  DeviceTest: { roomId: string };
+  AreaDetail: { areaId: string };
   /** The params are the initial filter. */
   AccessLog: { room_id?: string; area_id?: string; stay_id?: string } | undefined;
   StayDetail: { stayId: string };

@@ -13,3 +13,14 @@ export const queryKeys = {
 } as const;
 
 export type ResourceName = keyof typeof queryKeys;
+
+/** The resources that a write to the hotel, a room type, a room, a device or an area can change. */
+export const PROPERTY_RESOURCES: readonly ResourceName[] = [
+  'hotel',
+  'roomTypes',
+  'rooms',
+  'devices',
+  'areas',
+  'stays',
+  'dashboard',
+];

@@ -2,7 +2,7 @@ import { SECOND_MS, type DeviceStateEvent } from '@stayfob/contracts';
 import { focusManager, type QueryClient } from '@tanstack/react-query';
 import { profileQuery } from '../queries/profileQuery';
 import { refreshQueries } from '../queries/queryClient';
-import { queryKeys, type ResourceName } from '../queries/queryKeys';
+import { PROPERTY_RESOURCES, queryKeys, type ResourceName } from '../queries/queryKeys';
 import type { AppSocket } from './appSocket';
 import { deviceStore } from './deviceStore';
 
@@ -11,7 +11,7 @@ const STAFF_THROTTLE_MS = 2 * SECOND_MS;
 
 const RESOURCES_BY_EVENT = [
   ['stay:update', ['guestStay', 'stays', 'rooms', 'dashboard']],
-  ['hotel:update', ['hotel', 'roomTypes', 'rooms', 'devices', 'areas', 'stays', 'dashboard']],
+  ['hotel:update', PROPERTY_RESOURCES],
   ['command:update', ['accessEvents', 'dashboard']],
   ['access:denied', ['accessEvents']],
 ] as const;
@@ -54,6 +54,7 @@ export function subscribeToCacheUpdates(socket: AppSocket, queryClient: QueryCli
     deviceStore.applyEvent(event);
     if (!hasOnlineChanged) return;
     refreshResource('devices');
+    refreshResource('areas');
     refreshResource('dashboard');
   }
 

@@ -29,16 +29,19 @@ export function formatIntervals(intervals: readonly OpeningInterval[]): string[]
   return intervals.map(({ open, close }) => `${open}–${close}`).sort();
 }
 
+export function isOpenAllDay(intervals: readonly OpeningInterval[]): boolean {
+  return intervals.some(
+    ({ open, close }) => open === ALL_DAY_INTERVAL.open && close === ALL_DAY_INTERVAL.close,
+  );
+}
+
 /** As `formatIntervals`, but with "Closed" for no interval and "All day" for 00:00–24:00. */
 export function describeDayHours(
   intervals: readonly OpeningInterval[] = [],
   t: Translate,
 ): string[] {
   if (intervals.length === 0) return [t('access.hours.closed')];
-  const isAllDay = intervals.some(
-    ({ open, close }) => open === ALL_DAY_INTERVAL.open && close === ALL_DAY_INTERVAL.close,
-  );
-  return isAllDay ? [t('access.hours.allDay')] : formatIntervals(intervals);
+  return isOpenAllDay(intervals) ? [t('access.hours.allDay')] : formatIntervals(intervals);
 }
 
 /** Returns "Sat 11:00", or "25 Jun, 11:00" when the weekday would be ambiguous. */

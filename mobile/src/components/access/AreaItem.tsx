@@ -1,10 +1,9 @@
-import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { useCommandFeedback } from '../../hooks/useCommandFeedback';
-import { Button, type ButtonProps } from '../ui';
 import { AreaFailure } from './AreaFailure';
 import { AreaHeader } from './AreaHeader';
+import { OpenButton } from './OpenButton';
 import { useAreaCommand, type AreaControlProps } from './useAreaCommand';
 
 export function AreaItem({ area, stay }: AreaControlProps) {
@@ -16,28 +15,6 @@ export function AreaItem({ area, stay }: AreaControlProps) {
   });
   const isGreyedOut = !area.is_open || !device.online || isExpired;
 
-  function getButtonProps(): ButtonProps {
-    if (state.status === 'pending')
-      return {
-        label: t('access.area.pending'),
-        variant: 'secondary',
-        'aria-busy': true,
-        disabled: true,
-      };
-    if (state.status === 'acked')
-      return {
-        label: t('access.area.opened'),
-        variant: 'secondary',
-        color: 'success',
-        icon: Check,
-      };
-    return {
-      label: t('access.area.open'),
-      'aria-label': t('access.area.openNamed', { name: area.name }),
-      ...(isGreyedOut && { variant: 'secondary', color: 'secondaryText' }),
-    };
-  }
-
   return (
     <View role="group" aria-label={area.name}>
       <AreaHeader
@@ -45,11 +22,12 @@ export function AreaItem({ area, stay }: AreaControlProps) {
         timeZone={stay.hotel.timezone}
         isGreyedOut={isGreyedOut}
         action={
-          <Button
-            compact
+          <OpenButton
+            name={area.name}
+            status={state.status}
+            isGreyedOut={isGreyedOut}
             disabled={!isEnabled}
             onPress={() => void sendCommand('unlock')}
-            {...getButtonProps()}
           />
         }
       />

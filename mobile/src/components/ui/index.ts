@@ -4,6 +4,7 @@ export * from './Card';
 export * from './Checkbox';
 export * from './Chip';
 export * from './ChipGroup';
+export * from './Columns';
 export * from './ConfirmationSheet';
 export * from './DateTimeField';
 export * from './EmptyState';

@@ -24,12 +24,16 @@ function normalizeSearchTerm(text: string): string {
     .replace(/[\u0300-\u036f\s_-]/g, '');
 }
 
+export function matchesSearchTerm(texts: readonly string[], searchTerm: string): boolean {
+  const normalizedTerm = normalizeSearchTerm(searchTerm);
+  return texts.some((text) => normalizeSearchTerm(text).includes(normalizedTerm));
+}
+
 export function filterOptions<Value extends OptionValue>(
   options: readonly Option<Value>[],
   searchTerm: string,
 ): Option<Value>[] {
-  const normalizedTerm = normalizeSearchTerm(searchTerm);
   return options.filter(({ label, description = '' }) =>
-    [label, description].some((text) => normalizeSearchTerm(text).includes(normalizedTerm)),
+    matchesSearchTerm([label, description], searchTerm),
   );
 }

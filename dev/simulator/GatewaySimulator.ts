@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   HEARTBEAT_INTERVAL_MS,
   MAX_HEARTBEAT_ADDRESSES,
@@ -18,6 +19,8 @@ import {
 
 const RELOCK_DELAY_MS = 5 * SECOND_MS;
 const LATE_REPLY_DELAY_MS = 3 * SECOND_MS;
+const REPLY_RETRY_DELAY_MS = SECOND_MS;
+const MAX_REPLY_ATTEMPTS = 60;
 const TICK_INTERVAL_MS = 50;
 
 export interface SimulatorOptions {
@@ -37,6 +40,7 @@ export class GatewaySimulator {
   private deviceByAddress = new Map<string, SimulatedDevice>();
   private readonly scheduledTasks = new Map<string, { dueAtMs: number; run: () => unknown }>();
   private lastHeartbeatMs = 0;
+  private isClosed = false;
   private readonly tickTimer = setInterval(() => this.runDueTasks(), TICK_INTERVAL_MS);
 
   constructor(private readonly options: SimulatorOptions) {
@@ -116,9 +120,7 @@ export class GatewaySimulator {
           }
         : { command_id, ok: true, error: null };
     if (reply.ok) this.executeCommand(device, command);
-    // The state is read when the reply is sent, so that a late reply does not undo a relock.
-    const sendReply = () =>
-      this.connection.sendEvent('command:reply', { state: device.state, ...reply });
+    const sendReply = () => this.sendReply(device, reply);
     const delayMs =
       device.mode === 'late' ? remainingMs + LATE_REPLY_DELAY_MS : this.options.replyDelayMs;
     if (delayMs) this.scheduleTask(command_id, delayMs, sendReply);
@@ -126,8 +128,23 @@ export class GatewaySimulator {
   }
 
   close(): void {
+    this.isClosed = true;
     clearInterval(this.tickTimer);
     this.connection.close();
+  }
+
+  /** Repeats the reply until the server has stored it, so that the log shows each opened door. */
+  private async sendReply(device: SimulatedDevice, reply: CommandReply): Promise<void> {
+    for (
+      let attemptCount = 0;
+      attemptCount < MAX_REPLY_ATTEMPTS && !this.isClosed;
+      attemptCount++
+    ) {
+      // The state is read at each attempt, so that a late reply does not undo a relock.
+      const payload = { state: device.state, ...reply };
+      if ((await this.connection.sendEvent('command:reply', payload)).ok) return;
+      await sleep(REPLY_RETRY_DELAY_MS);
+    }
   }
 
   private executeCommand(device: SimulatedDevice, command: GatewayCommand): void {

@@ -63,12 +63,16 @@ export const typedCodeSchema = z
   .overwrite((text) => text.replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
   .toUpperCase();
 
+/** -0 is stored as 0, and would then differ from the same value in a repeated request. */
+const normalizeZero = (value: number) => (value === 0 ? 0 : value);
+
 export function createRangeSchema({ min, max, step }: ValueRange) {
   // Exact comparison: zod's multipleOf accepts values within a floating-point tolerance.
   return z
     .number()
     .min(min)
     .max(max)
+    .overwrite(normalizeZero)
     .refine(
       (value) => Number.isInteger(value / step),
       describeRule('step', `must be a multiple of ${step}`),

@@ -21,6 +21,13 @@ export function createGuards(context: ServiceContext) {
     next();
   };
 
+  /** An ended session takes precedence over a malformed body, as on every other route. */
+  const parseBodyBeforeAuthentication: RequestHandler = (request, response, next) =>
+    parseBody(request, response, (error: unknown) => {
+      if (error) loadCaller(context, response.locals.sessionId).then(() => next(error), next);
+      else next();
+    });
+
   function createRoleGuard(...roles: Role[]): RequestHandler[] {
     const verifyRole: RequestHandler = (_request, response, next) => {
       const { role } = response.locals.caller;
@@ -39,7 +46,7 @@ export function createGuards(context: ServiceContext) {
     /** For a route that sets `locals.caller` from a query of its own. */
     createCustomGuard: (authenticate: RequestHandler) => [
       readToken,
-      parseBody,
+      parseBodyBeforeAuthentication,
       authenticate,
       limitUserRequests,
     ],

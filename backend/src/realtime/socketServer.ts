@@ -1,14 +1,27 @@
-import type { Server as HttpServer } from 'node:http';
+import type { Server as HttpServer, IncomingMessage } from 'node:http';
+import type { Duplex } from 'node:stream';
 import { SECOND_MS } from '@stayfob/contracts';
 import { Server, type Socket } from 'socket.io';
 import type { ServiceContext } from '../services/context';
 import type { ServerEvent } from '../services/events';
+import { createValidationError } from '../utils/ApiError';
 import { createAppNamespace } from './appNamespace';
 import type { EventBus } from './EventBus';
 import { createGatewayNamespace } from './gatewayNamespace';
 
 /** Holds a heartbeat at its limits, so that a larger one is refused in its acknowledgement. */
 const MAX_MESSAGE_BYTES = 2_000_000;
+
+/** Node passes no upgrade request to Express, and Socket.IO drops other paths without a response. */
+function refuseUnknownUpgrade(request: IncomingMessage, socket: Duplex): void {
+  if (request.url?.startsWith('/socket.io/')) return;
+  const error = createValidationError({
+    path: '',
+    message: 'only /socket.io/ accepts an Upgrade header; use plain HTTP/1.1',
+  });
+  const head = 'HTTP/1.1 400 Bad Request\r\nContent-Type: application/json\r\nConnection: close';
+  socket.end(`${head}\r\n\r\n${JSON.stringify(error)}`, () => socket.destroy());
+}
 
 export function createSocketServer(
   httpServer: HttpServer,
@@ -23,6 +36,7 @@ export function createSocketServer(
     pingInterval: 10 * SECOND_MS,
     pingTimeout: 10 * SECOND_MS,
   });
+  httpServer.on('upgrade', refuseUnknownUpgrade);
   const appNamespace = createAppNamespace(server, context);
   const gatewayNamespace = createGatewayNamespace(server, context);
 

@@ -14,13 +14,15 @@ async function openAccessTab(page: Page, system: TestSystem, guest: { user: { em
 
 /** Makes the app fetch the stay shortly before `instant`, which then passes in real time. */
 async function setTimeBefore(page: Page, system: TestSystem, instant: string) {
-  await system.setTime(new Date(Date.parse(instant) - 4 * SECOND_MS));
-  const [response] = await Promise.all([
-    page.waitForResponse('**/stay'),
-    setVisibility(page, 'hidden'),
-    setVisibility(page, 'visible'),
-  ]);
-  expect(Date.parse((await response.json()).server_time)).toBeLessThan(Date.parse(instant));
+  await expect(async () => {
+    await system.setTime(new Date(Date.parse(instant) - 4 * SECOND_MS));
+    const [response] = await Promise.all([
+      page.waitForResponse('**/stay'),
+      setVisibility(page, 'hidden'),
+      setVisibility(page, 'visible'),
+    ]);
+    expect(Date.parse((await response.json()).server_time)).toBeLessThan(Date.parse(instant));
+  }).toPass();
 }
 
 test('opens the gym, shows its week and enables a floor (acceptance check 8)', async ({
@@ -92,6 +94,19 @@ test('follows changes of grants, floors and lift hours without a reload', async 
   await expect(page.getByRole('button', { name: /^Floor .*, Closed$/ })).toHaveCount(42);
   await page.getByRole('button', { name: 'Floor 3, Your floor' }).click();
   await expect(page.getByText('Floor 3 is ready')).toBeVisible();
+});
+
+test("scrolls a lift's result above the tab bar", async ({ page, system, guest }) => {
+  await openAccessTab(page, system, guest);
+  const floorBox = (await page.getByRole('button', { name: 'Floor 5' }).boundingBox())!;
+  await page.setViewportSize({ width: 390, height: Math.round(floorBox.y) + 110 });
+  await page.mouse.click(floorBox.x + floorBox.width / 2, floorBox.y + 10);
+  await expect(async () => {
+    const resultBox = (await page.getByText('Floor 5 is ready').boundingBox())!;
+    expect(resultBox.y + resultBox.height).toBeLessThan(
+      (await page.getByRole('tablist').boundingBox())!.y,
+    );
+  }).toPass({ timeout: 15_000 });
 });
 
 test('flips a row at closing time', async ({ page, system, guest }) => {

@@ -53,19 +53,23 @@ test('offers a retry and a call after a timeout (acceptance check 5)', async ({
   expect(hotel.gateway.executedCommands).toHaveLength(1);
 });
 
-test('sends nothing on an early release, and unlocks by keyboard after a confirmation', async ({
-  page,
-}) => {
-  const requests = recordCommandRequests(page);
-  await getUnlockButton(page).click({ delay: 100 });
-  await page.waitForTimeout(1500);
-  await expect(page.getByRole('dialog')).toBeHidden();
+test.describe('with Reduce Motion', () => {
+  test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-  await getUnlockButton(page).press('Enter');
-  await expect(page.getByRole('heading', { name: 'Unlock room 305?' })).toBeVisible();
-  expect(requests).toEqual([]);
-  await page.getByRole('button', { name: 'Unlock', exact: true }).press('Enter');
-  await expect(page.getByText('Door opened')).toBeVisible();
+  test('sends nothing on an early release, and unlocks by keyboard after a confirmation', async ({
+    page,
+  }) => {
+    const requests = recordCommandRequests(page);
+    await getUnlockButton(page).click({ delay: 100 });
+    await page.waitForTimeout(1500);
+    await expect(page.getByRole('dialog')).toBeHidden();
+
+    await getUnlockButton(page).press('Enter');
+    await expect(page.getByRole('heading', { name: 'Unlock room 305?' })).toBeVisible();
+    expect(requests).toEqual([]);
+    await page.getByRole('button', { name: 'Unlock', exact: true }).press('Enter');
+    await expect(page.getByText('Door opened')).toBeVisible();
+  });
 });
 
 test('counts down after an unlock from another phone, then names a jammed lock', async ({

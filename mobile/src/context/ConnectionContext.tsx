@@ -1,4 +1,3 @@
-import NetInfo, { useNetInfo } from '@react-native-community/netinfo';
 import { SECOND_MS } from '@stayfob/contracts';
 import { useQueryClient } from '@tanstack/react-query';
 import {
@@ -10,6 +9,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import { useDelayedFlag } from '../hooks/useDelayedFlag';
+import { useServerUnreachable } from '../hooks/useServerUnreachable';
 import { createAppSocket, maintainConnection, type AppSocket } from '../realtime/appSocket';
 import { subscribeToCacheUpdates } from '../realtime/cacheUpdates';
 import { useAuth } from './AuthContext';
@@ -30,18 +30,10 @@ const ConnectionContext = createContext<ConnectionContextValue | null>(null);
 export function ConnectionProvider({ apiUrl, children }: PropsWithChildren<{ apiUrl: string }>) {
   const queryClient = useQueryClient();
   const { token, expireSession } = useAuth();
-  const network = useNetInfo();
   const socket = useMemo(() => (token ? createAppSocket(apiUrl, token) : null), [apiUrl, token]);
 
   useEffect(() => {
-    if (!socket) {
-      // Without a socket, a sign-in request is the first sign that reachability has changed.
-      return queryClient.getMutationCache().subscribe((event) => {
-        const isSettled =
-          event.type === 'updated' && ['success', 'error'].includes(event.action.type);
-        if (isSettled) void NetInfo.refresh();
-      });
-    }
+    if (!socket) return;
     const unsubscribe = subscribeToCacheUpdates(socket, queryClient);
     const closeConnection = maintainConnection(socket, expireSession);
     return () => {
@@ -51,7 +43,7 @@ export function ConnectionProvider({ apiUrl, children }: PropsWithChildren<{ api
   }, [socket, queryClient, expireSession]);
 
   const isConnected = useSocketConnected(socket);
-  const isUnreachable = network.isConnected === false || network.isInternetReachable === false;
+  const isUnreachable = useServerUnreachable();
   const isOffline = useDelayedFlag(socket ? !isConnected : isUnreachable, OFFLINE_BANNER_DELAY_MS);
   const value = useMemo(
     () => ({ isConnected, isOffline, socket }),

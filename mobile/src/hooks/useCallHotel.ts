@@ -4,7 +4,7 @@ import { showToast } from '../components/ui';
 import { useTranslation } from '../context/LanguageContext';
 
 /** Omits the trunk prefix of an international number such as +49 (0)30, which is not dialled. */
-export function createPhoneUrl(phone: string): string {
+function createPhoneUrl(phone: string): string {
   return `tel:${phone.replace(/^((?:\+|00)[\d\s]+)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
 }
 

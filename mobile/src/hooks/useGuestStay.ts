@@ -1,4 +1,4 @@
-import type { GuestStayResponse } from '@stayfob/contracts';
+import { SECOND_MS, type GuestStayResponse } from '@stayfob/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAuth } from '../context/AuthContext';
@@ -8,6 +8,8 @@ import { getNextTransitionTime } from '../utils/stayTransitions';
 
 /** Bounds the refetch rate when `server_time` is just before a transition. */
 const TRANSITION_MARGIN_MS = 200;
+/** A request can fail while the socket stays connected, and then no reconnect repeats it. */
+const ERROR_REFETCH_INTERVAL_MS = 10 * SECOND_MS;
 
 const selectStay = (response: GuestStayResponse) => response.stay;
 
@@ -25,6 +27,7 @@ export function useGuestStayRefresh(): void {
   const { data, dataUpdatedAt, refetch } = useQuery({
     ...guestStayQuery,
     enabled: token !== null && user?.role !== 'staff',
+    refetchInterval: (query) => query.state.status === 'error' && ERROR_REFETCH_INTERVAL_MS,
   });
   useEffect(() => {
     const transitionTime = token && data ? getNextTransitionTime(data) : null;

@@ -20,10 +20,14 @@ export function useRequestErrorListener(onError: (error: unknown) => void): void
   });
 
   useEffect(() => {
+    const reportedDataCounts = new WeakMap<object, number>();
     const unsubscribeFromQueries = queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'error') return;
       // A screen without data shows the error and Retry instead.
       if (event.query.state.data === undefined || event.query.meta?.isErrorHandled) return;
+      // Consecutive failures of one query are reported once.
+      if (reportedDataCounts.get(event.query) === event.query.state.dataUpdateCount) return;
+      reportedDataCounts.set(event.query, event.query.state.dataUpdateCount);
       reportError(event.action.error, 'query');
     });
     const unsubscribeFromMutations = queryClient.getMutationCache().subscribe((event) => {

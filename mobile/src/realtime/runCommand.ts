@@ -14,7 +14,7 @@ import { serverClock } from '../utils/serverClock';
 import type { AppSocket } from './appSocket';
 
 /** The server refuses a request that arrives later than this after the user's action. */
-export const DELIVERY_WINDOW_MS = 4 * SECOND_MS;
+const DELIVERY_WINDOW_MS = 4 * SECOND_MS;
 /** Allowance for the server's commit and for the delay of its timeout job. */
 const SERVER_MARGIN_MS = 1.5 * SECOND_MS;
 const POLL_INTERVAL_MS = 2 * SECOND_MS;

@@ -1,6 +1,5 @@
 import type { GuestArea } from '@stayfob/contracts';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useConnection } from '../../context/ConnectionContext';
 import { useTranslation } from '../../context/LanguageContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -10,9 +9,6 @@ import { serverClock } from '../../utils/serverClock';
 import { ListItem, Sheet, Text } from '../ui';
 import { AREA_ICONS } from './areaIcons';
 import { WeeklyHours } from './WeeklyHours';
-
-/** Below this window width, an icon and a button leave too little room for the text. */
-const MIN_WIDTH_FOR_ICON = 360;
 
 interface AreaHeaderProps {
   area: GuestArea;
@@ -27,14 +23,13 @@ interface AreaHeaderProps {
 export function AreaHeader({ area, timeZone, isGreyedOut, instruction, action }: AreaHeaderProps) {
   const translator = useTranslation();
   const { t } = translator;
-  const { width } = useWindowDimensions();
   const { isConnected } = useConnection();
   const today = useHotelDate(timeZone);
   const isStatusOutdated = useHasPassed(area.opens_at ?? area.closes_at) && !isConnected;
   const weekSheet = useDisclosure();
 
   const status = describeOpeningStatus(area, translator, timeZone, serverClock.getTime());
-  const hours = formatIntervals(area.hours[getWeekday(today)] ?? []).join(', ');
+  const hours = formatIntervals(area.hours[getWeekday(today)] ?? []).join(',\n');
   const isAlwaysOpen = area.is_open && area.closes_at === null;
   const lines = isAlwaysOpen
     ? [instruction ?? status]
@@ -47,7 +42,7 @@ export function AreaHeader({ area, timeZone, isGreyedOut, instruction, action }:
   return (
     <>
       <ListItem
-        icon={action && width < MIN_WIDTH_FOR_ICON ? undefined : AREA_ICONS[area.kind]}
+        icon={AREA_ICONS[area.kind]}
         iconColor={isGreyedOut ? 'outline' : undefined}
         title={area.name}
         titleColor={isGreyedOut ? 'secondaryText' : undefined}

@@ -31,12 +31,14 @@ export function AreaItem({ area, stay }: AreaControlProps) {
           />
         }
       />
-      <AreaFailure
-        hotel={stay.hotel}
-        state={state}
-        failure={failure}
-        isDeviceOnline={device.online}
-      />
+      {!isExpired && (
+        <AreaFailure
+          hotel={stay.hotel}
+          state={state}
+          failure={failure}
+          isDeviceOnline={device.online}
+        />
+      )}
     </View>
   );
 }

@@ -59,13 +59,8 @@ export function FloorGrid({
 
   const { buttonSize, rows } = computeGrid(floors, gridWidth || INITIAL_GRID_WIDTH);
   // The result follows the row of the pressed button, so that it is on screen among 40 floors.
-  const resultRowIndex =
-    state.status === 'idle'
-      ? 0
-      : Math.max(
-          0,
-          rows.findIndex((row) => row.includes(requestedFloor)),
-        );
+  const requestedRowIndex = rows.findIndex((row) => row.includes(requestedFloor));
+  const resultRowIndex = state.status === 'idle' ? 0 : Math.max(0, requestedRowIndex);
   const result =
     state.status === 'pending' || state.status === 'acked' ? (
       <View style={styles.progress}>

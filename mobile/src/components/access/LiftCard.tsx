@@ -25,14 +25,16 @@ export function LiftCard({ area, stay }: AreaControlProps) {
           state={state}
           disabled={!isEnabled}
           onSelect={(floor) => void sendCommand('enable_floor', { floor })}
-          renderFailure={(failure) => (
-            <AreaFailure
-              hotel={stay.hotel}
-              state={state}
-              failure={failure}
-              isDeviceOnline={device.online}
-            />
-          )}
+          renderFailure={(failure) =>
+            !isExpired && (
+              <AreaFailure
+                hotel={stay.hotel}
+                state={state}
+                failure={failure}
+                isDeviceOnline={device.online}
+              />
+            )
+          }
         />
       </View>
     </Card>

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName } from '../../theme';
 import type { CommandMessage } from '../../utils/describeCommandFailure';
-import { Icon, Spinner, Text } from '../ui';
+import { Icon, ScrollIntoView, Spinner, Text } from '../ui';
 
 interface StatusLineProps extends CommandMessage {
   /** A spinner is shown without one. */
@@ -13,7 +13,7 @@ interface StatusLineProps extends CommandMessage {
 /** The progress or result of a command, below its control. */
 export function StatusLine({ icon, color, title, hint }: StatusLineProps) {
   return (
-    <View accessible role="alert" style={styles.line}>
+    <ScrollIntoView accessible role="alert" style={styles.line}>
       {icon ? <Icon icon={icon} color={color} size={20} /> : <Spinner color={color} />}
       <View style={styles.texts}>
         <Text variant="secondaryStrong" color={color}>
@@ -21,7 +21,7 @@ export function StatusLine({ icon, color, title, hint }: StatusLineProps) {
         </Text>
         {hint ? <Text variant="secondary">{hint}</Text> : null}
       </View>
-    </View>
+    </ScrollIntoView>
   );
 }
 

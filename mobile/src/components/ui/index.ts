@@ -27,6 +27,7 @@ export type { Option } from './options';
 export * from './OptionSheet';
 export * from './QueryView';
 export * from './Screen';
+export * from './ScrollIntoView';
 export * from './SearchField';
 export * from './SegmentedControl';
 export * from './SelectField';

@@ -13,7 +13,7 @@ export function FilterBar({ filter, onChange }: FilterProps) {
   const rooms = useQuery(createRoomsQuery());
   const areas = useQuery(areasQuery);
   return (
-    <ChipList label={t('accessLog.filters.label')}>
+    <ChipList scrollable label={t('accessLog.filters.label')}>
       <Chip
         label={t('common.all')}
         selected={!isFilterActive(filter)}

@@ -32,7 +32,7 @@ export function ExtensionSheet({ stay, checkoutTime, onClose }: ExtensionSheetPr
     ends_on: addDays(initialEndDate, EXTRA_NIGHT_RANGE.min),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'ends_on' });
-  const { mutateAsync: updateStay } = useStayMutation((update: StayUpdate) =>
+  const { mutateAsync: updateStay } = useStayMutation(stay.id, (update: StayUpdate) =>
     staysApi.updateStay(stay.id, update),
   );
   const endDate = field.value ?? initialEndDate;

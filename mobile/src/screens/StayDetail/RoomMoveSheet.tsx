@@ -21,7 +21,7 @@ export function RoomMoveSheet({ stay, onClose }: RoomMoveSheetProps) {
   // The schema refuses the empty string, which makes a choice required.
   const form = useZodForm(stayUpdateSchema, { room_id: '', room_type_id: stay.room_type_id });
   const { field, fieldState } = useController({ control: form.control, name: 'room_id' });
-  const { mutateAsync: updateStay } = useStayMutation((update: StayUpdate) =>
+  const { mutateAsync: updateStay } = useStayMutation(stay.id, (update: StayUpdate) =>
     staysApi.updateStay(stay.id, getStayChanges(stay, update)),
   );
   const isBooked = stay.status === 'booked';

@@ -1,9 +1,8 @@
 import type { Stay } from '@stayfob/contracts';
-import ScrollText from 'lucide-react-native/icons/scroll-text';
 import Smartphone from 'lucide-react-native/icons/smartphone';
+import { AccessLogLink } from '../../components/property/AccessLogLink';
 import { Button, Card, ListItem, Notice } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { useStackNavigation } from '../../navigation/useStackNavigation';
 import type { StayAction } from './StayActionSheet';
 
 interface StayActionsProps {
@@ -20,17 +19,12 @@ const FINISH_ACTIONS = {
 
 export function StayActions({ stay, onAction }: StayActionsProps) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const finishAction = FINISH_ACTIONS[stay.status];
   return (
     <>
       {stay.checked_in_at !== null && (
         <Card>
-          <ListItem
-            icon={ScrollText}
-            title={t('accessLog.title')}
-            onPress={() => navigation.navigate('AccessLog', { stay_id: stay.id })}
-          />
+          <AccessLogLink filter={{ stay_id: stay.id }} />
           {stay.status === 'checked_in' && (
             <ListItem
               icon={Smartphone}

@@ -20,7 +20,7 @@ interface StayConfirmationSheetProps {
 
 export function StayConfirmationSheet({ action, stay, onClose }: StayConfirmationSheetProps) {
   const { t } = useTranslation();
-  const { mutateAsync: sendRequest } = useStayMutation(REQUESTS[action]);
+  const { mutateAsync: sendRequest } = useStayMutation(stay.id, REQUESTS[action]);
   const params = { surname: stay.surname, email: stay.guest_email, room: stay.room_number ?? '' };
   return (
     <ConfirmationSheet

@@ -5,7 +5,9 @@ import { IconButton, QueryView, Screen } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import type { StackScreenProps } from '../../navigation/types';
 import { createStayQuery, hotelQuery } from '../../queries/staffQueries';
+import { AccessCheckSection } from './AccessCheckSection';
 import { BookingCodeCard } from './BookingCodeCard';
+import { GrantSection } from './GrantSection';
 import { StayActions } from './StayActions';
 import { StayActionSheet, type StayAction } from './StayActionSheet';
 import { StaySummary } from './StaySummary';
@@ -48,6 +50,8 @@ export function StayDetailScreen({ route }: StackScreenProps<'StayDetail'>) {
                   timeZone={hotel.timezone}
                   onAction={isEditable ? setAction : undefined}
                 />
+                {isEditable && <GrantSection stay={stay} />}
+                {stay.status === 'checked_in' && <AccessCheckSection stay={stay} hotel={hotel} />}
                 <StayActions stay={stay} onAction={setAction} />
               </>
             )

@@ -39,6 +39,7 @@ export function RoomField({
 
   function createOption(room: Room): Option<string> {
     const details = [
+      t(`staff.rooms.statuses.${room.status}`),
       roomTypes?.find(({ id }) => id === room.room_type_id)?.name,
       t('access.floor', { floor: formatFloor(room.floor) }),
     ];

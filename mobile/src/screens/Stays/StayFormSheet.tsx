@@ -23,6 +23,7 @@ import { useOpenStay } from '../../hooks/useOpenStay';
 import { useHotelDate } from '../../hooks/useServerClock';
 import { useStayMutation } from '../../hooks/useStayMutation';
 import { useZodForm } from '../../hooks/useZodForm';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { hotelQuery, roomTypesQuery } from '../../queries/staffQueries';
 import { addDays } from '../../utils/localDate';
 import { getStayChanges } from './stayChanges';
@@ -60,7 +61,7 @@ function StayForm({ title, stay: currentStay, hotel, roomTypes, onClose }: StayF
     locale,
   });
 
-  const { mutateAsync: saveStay } = useStayMutation((values: StayCreate) =>
+  const { mutateAsync: saveStay } = useStayMutation(stay?.id, (values: StayCreate) =>
     stay ? staysApi.updateStay(stay.id, getStayChanges(stay, values)) : staysApi.createStay(values),
   );
 
@@ -96,9 +97,16 @@ function StayForm({ title, stay: currentStay, hotel, roomTypes, onClose }: StayF
 
 export function StayFormSheet(props: StayFormSheetProps) {
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
   const hotel = useQuery(hotelQuery);
   const roomTypes = useQuery(roomTypesQuery);
   const title = t(props.stay ? 'staffStays.edit' : 'staffStays.create');
+
+  function openRoomTypes() {
+    props.onClose();
+    navigation.navigate('RoomTypes');
+  }
+
   if (hotel.data && roomTypes.data?.length) {
     return <StayForm title={title} hotel={hotel.data} roomTypes={roomTypes.data} {...props} />;
   }
@@ -110,6 +118,7 @@ export function StayFormSheet(props: StayFormSheetProps) {
             icon={BedDouble}
             title={t('staffStays.form.noRoomTypesTitle')}
             message={t('staffStays.form.noRoomTypesMessage')}
+            action={{ label: t('staff.roomTypes.add'), onPress: openRoomTypes }}
           />
         )}
       </QueryView>

@@ -2,13 +2,20 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    // Each API test file opens up to 31 connections, and PostgreSQL's default limit is 100.
+    // An API test runs at most two instances, or 31 connections. PostgreSQL's default limit is 100.
     maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [
       { extends: true, test: { name: 'unit', include: ['{backend,contracts}/src/**/*.test.ts'] } },
-      { extends: true, test: { name: 'api', include: ['test/api/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'api',
+          include: ['test/api/**/*.test.ts'],
+          globalSetup: 'test/api/globalSetup.ts',
+        },
+      },
     ],
     coverage: {
       include: ['backend/src/policies/*.ts'],

@@ -4,6 +4,8 @@ export default defineConfig({
   test: {
     // An API test runs at most two instances, or 31 connections. PostgreSQL's default limit is 100.
     maxWorkers: 3,
+    // Importing the server again for each file would double the CPU time. No test mocks a module.
+    isolate: false,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

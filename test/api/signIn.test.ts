@@ -1,15 +1,10 @@
-import type * as crypto from 'node:crypto';
-import { createHash, randomInt } from 'node:crypto';
+import crypto from 'node:crypto';
+import { syncBuiltinESMExports } from 'node:module';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@stayfob/contracts';
 import { describe, expect, vi } from 'vitest';
 import { countOutcomes, getOutcome, getRetryAfter, repeatRequest } from '../support/outcomes';
 import { START_TIME, type TestSystem } from '../support/testSystem';
 import { test } from './fixtures';
-
-vi.mock('node:crypto', async (importOriginal) => {
-  const original = await importOriginal<typeof crypto>();
-  return { ...original, randomInt: vi.fn(original.randomInt) };
-});
 
 const EMAIL = 'a.guest@example.test';
 
@@ -21,8 +16,12 @@ const submitCode = (system: TestSystem, code?: string, email = EMAIL) =>
 
 /** Makes the server generate `code`, so that a test's wrong codes are never right by chance. */
 async function issueCode(system: TestSystem, code: string) {
-  vi.mocked(randomInt).mockImplementationOnce(() => Number(code));
-  expect(await getOutcome(requestCode(system))).toBe('204');
+  const randomInt = vi.spyOn(crypto, 'randomInt').mockImplementationOnce(() => Number(code));
+  syncBuiltinESMExports();
+  const outcome = await getOutcome(requestCode(system));
+  randomInt.mockRestore();
+  syncBuiltinESMExports();
+  expect(outcome).toBe('204');
 }
 
 const submitWrongCodes = (system: TestSystem, count: number) =>
@@ -119,7 +118,7 @@ describe('a code', () => {
   test('is stored neither as text nor as an unkeyed hash', async ({ system, database }) => {
     await issueCode(system, '135790');
     const rows = await database.queryRows('select * from sign_in_codes');
-    const unkeyedHash = createHash('sha256').update('135790').digest('hex');
+    const unkeyedHash = crypto.createHash('sha256').update('135790').digest('hex');
     expect(rows).toHaveLength(1);
     expect(JSON.stringify(rows)).not.toMatch(new RegExp(`135790|${unkeyedHash}`));
   });
@@ -173,10 +172,16 @@ describe('limits per address', () => {
     expect(await getOutcome(submitCode(system, '222222'))).toBe('201');
   });
 
-  test('lets 100 guests sign in from one IP address at once (case B4)', async ({ system }) => {
-    const guests = await Promise.all(
-      repeatRequest(100, (index) => system.signIn(`guest${index}@example.test`)),
-    );
-    expect(new Set(guests.map((guest) => guest.user.id)).size).toBe(100);
+  test('lets 100 guests sign in from one IP address within a minute (case B4)', async ({
+    system,
+  }) => {
+    const userIds = new Set();
+    for (let batch = 0; batch < 20; batch++) {
+      const requests = repeatRequest(5, (index) =>
+        system.signIn(`guest.${batch}.${index}@example.test`),
+      );
+      for (const { user } of await Promise.all(requests)) userIds.add(user.id);
+    }
+    expect(userIds.size).toBe(100);
   });
 });

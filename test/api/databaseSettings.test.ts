@@ -2,7 +2,7 @@ import { expect } from 'vitest';
 import { createApiClient } from '../support/apiClient';
 import { test } from './fixtures';
 
-test.for(["TimeZone = 'Asia/Kathmandu'", "TimeZone = 'America/Los_Angeles'"])(
+test.for(["TimeZone = 'Asia/Kathmandu'", "DateStyle = 'SQL, DMY'"])(
   'dates and instants are unchanged on a PostgreSQL server with %s',
   async (setting, { system, database, guest, onTestFinished }) => {
     const { body: expectedBody } = await guest.get('/stay');

@@ -70,7 +70,13 @@ export class Database {
   }
 
   private createPool(maxSize: number, timeoutMs: number): Pool {
-    const pool = new pg.Pool({ ...createClientConfig(this.url, timeoutMs), min: 2, max: maxSize });
+    const pool = new pg.Pool({
+      ...createClientConfig(this.url, timeoutMs),
+      min: 2,
+      max: maxSize,
+      // Dates are read as text. With a server's DMY style, 12 June would be parsed as 6 December.
+      verify: (client, callback) => client.query('set DateStyle = ISO', callback),
+    });
     const logError = (error: Error) => {
       this.logger.debug(`database connection failed: ${describeError(error)}`);
     };

@@ -131,7 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingBottom: spacing.sm,
     paddingHorizontal: spacing.gutter,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   footer: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 }));

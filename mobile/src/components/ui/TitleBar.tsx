@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
   },
   backBar: { ...columnStyle, paddingTop: spacing.sm, paddingBottom: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   // The minimum width equals the back button's, which centres the title.
   actions: { flexDirection: 'row', gap: spacing.xs, minWidth: sizes.touchTarget },
 });

@@ -144,7 +144,7 @@ export const staffStays: Translations['staffStays'] = {
     time: 'Uhrzeit',
     incomplete: 'Wählen Sie Datum und Uhrzeit.',
     skippedTime: 'Diese Uhrzeit entfällt durch die Zeitumstellung. Wählen Sie eine andere.',
-    resultTime: '%{time}, Ortszeit des Hotels. Die Prüfung öffnet nichts.',
+    resultTime: 'Stand: %{time} (Hotelzeit)',
     opens: 'Öffnet',
     floors: { one: 'Fährt zu Etage %{floors}', other: 'Fährt zu den Etagen %{floors}' },
     denied: 'Kein Zugang: %{cause}',

@@ -139,7 +139,7 @@ export const staffStays = {
     time: 'Time',
     incomplete: 'Choose a date and a time.',
     skippedTime: 'The clocks go forward that night and skip this time. Choose another.',
-    resultTime: '%{time}, hotel time. Checking opens nothing.',
+    resultTime: 'As of %{time}, hotel time',
     opens: 'Opens',
     floors: { one: 'Goes to floor %{floors}', other: 'Goes to floors %{floors}' },
     denied: 'No access: %{cause}',

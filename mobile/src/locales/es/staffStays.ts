@@ -145,7 +145,7 @@ export const staffStays: Translations['staffStays'] = {
     time: 'Hora',
     incomplete: 'Elija una fecha y una hora.',
     skippedTime: 'El cambio al horario de verano se salta esta hora. Elija otra.',
-    resultTime: '%{time}, hora del hotel. La comprobación no abre nada.',
+    resultTime: 'El %{time}, hora del hotel',
     opens: 'Se abre',
     floors: { one: 'Va a la planta %{floors}', other: 'Va a las plantas %{floors}' },
     denied: 'Sin acceso: %{cause}',

@@ -143,7 +143,7 @@ export const staffStays: Translations['staffStays'] = {
     time: 'Heure',
     incomplete: 'Choisissez une date et une heure.',
     skippedTime: 'Le passage à l’heure d’été saute cette heure. Choisissez-en une autre.',
-    resultTime: '%{time}, heure de l’hôtel. La vérification n’ouvre rien.',
+    resultTime: 'Le %{time}, heure de l’hôtel',
     opens: 'S’ouvre',
     floors: { one: 'Dessert l’étage %{floors}', other: 'Dessert les étages %{floors}' },
     denied: 'Pas d’accès\u00a0: %{cause}',

@@ -142,7 +142,7 @@ export const staffStays: Translations['staffStays'] = {
     time: 'Saat',
     incomplete: 'Tarih ve saat seçin.',
     skippedTime: 'O gece saatler ileri alındığı için bu saat atlanır. Başka bir saat seçin.',
-    resultTime: 'Otel saatiyle %{time}. Kontrol hiçbir yeri açmaz.',
+    resultTime: 'Otel saatiyle %{time}',
     opens: 'Açılır',
     floors: { one: 'Gidebildiği kat: %{floors}', other: 'Gidebildiği katlar: %{floors}' },
     denied: 'Erişim yok: %{cause}',

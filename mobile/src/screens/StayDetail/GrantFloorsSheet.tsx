@@ -4,16 +4,17 @@ import {
   type Area,
   type GrantUpdate,
 } from '@stayfob/contracts';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { z } from 'zod';
 import { staysApi } from '../../api/staysApi';
-import { Checkbox, Field, FormSheet, MultiChipGroup, Text } from '../../components/ui';
+import { Checkbox, Field, FormSheet, MultiChipGroup, Notice, Text } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useStayMutation } from '../../hooks/useStayMutation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { formatFloorList, parseFloorList } from '../../utils/floorList';
 import { formatFloor } from '../../utils/formatFloor';
 import { FloorListField } from '../Areas/FloorListField';
+import { describeFloors } from './accessTexts';
 
 const floorsFormSchema = z.preprocess((values: { usesLiftFloors: boolean; floors: string }) => {
   if (values.usesLiftFloors) return { floors: null };
@@ -37,8 +38,15 @@ export function GrantFloorsSheet({ stayId, lift, floors, onClose }: GrantFloorsS
     floors: formatFloorList(floors ?? lift.floors),
   });
   const { control } = form;
-  const { field, fieldState } = useController({ control, name: 'floors' });
-  const usesLiftFloors = useWatch({ control, name: 'usesLiftFloors' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'floors' });
+  const { value: usesLiftFloors, onChange: changeUsesLiftFloors } = useController({
+    control,
+    name: 'usesLiftFloors',
+    rules: { deps: 'floors' },
+  }).field;
   const { mutateAsync: setGrant } = useStayMutation(stayId, (grant: GrantUpdate) =>
     staysApi.setGrant(stayId, lift.id, grant),
   );
@@ -47,11 +55,6 @@ export function GrantFloorsSheet({ stayId, lift, floors, onClose }: GrantFloorsS
   const options = lift.floors.map((value) => ({ value, label: formatFloor(value) }));
   const label = t('staffStays.floors.selection');
 
-  function changeFloors(text: string, isLiftDefault = false) {
-    form.setValue('usesLiftFloors', isLiftDefault, { shouldDirty: true });
-    field.onChange(text);
-  }
-
   return (
     <FormSheet
       title={t('staffStays.floors.title', { name: lift.name })}
@@ -59,27 +62,36 @@ export function GrantFloorsSheet({ stayId, lift, floors, onClose }: GrantFloorsS
       onSubmit={(grant) => setGrant(grant)}
       onClose={onClose}
     >
-      <Text color="secondaryText">{t('staffStays.floors.ownFloorHint')}</Text>
       <Checkbox
-        label={t('staffStays.floors.useDefault')}
         value={usesLiftFloors}
-        onChange={(isChecked) => changeFloors(formatFloorList(lift.floors), isChecked)}
+        onChange={changeUsesLiftFloors}
+        label={t('staffStays.floors.useDefault')}
       />
-      <Field label={label} hint={t('staffStays.floors.selectionHint')}>
-        <MultiChipGroup
-          label={label}
-          options={options}
-          value={selectedFloors}
-          // A chip would replace text that cannot be parsed.
-          disabled={'error' in result}
-          onChange={(values) => changeFloors(formatFloorList(normalizeFloors(values)))}
-        />
-      </Field>
-      <FloorListField
-        value={field.value}
-        showsError={fieldState.invalid}
-        onChangeText={(text) => changeFloors(text)}
-      />
+      {usesLiftFloors ? (
+        <Text color="secondaryText">
+          {describeFloors(lift.floors, t)}. {t('staffStays.floors.ownFloorHint')}
+        </Text>
+      ) : (
+        <>
+          <Field label={label} hint={t('staffStays.floors.selectionHint')}>
+            <MultiChipGroup
+              label={label}
+              options={options}
+              value={selectedFloors}
+              // A chip would replace text that cannot be parsed.
+              disabled={'error' in result}
+              onChange={(values) => field.onChange(formatFloorList(normalizeFloors(values)))}
+            />
+          </Field>
+          <FloorListField
+            ref={ref}
+            value={field.value}
+            showsError={fieldState.invalid}
+            onChangeText={field.onChange}
+          />
+          <Notice message={t('staffStays.floors.ownFloorHint')} />
+        </>
+      )}
     </FormSheet>
   );
 }

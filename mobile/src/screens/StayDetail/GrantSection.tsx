@@ -1,4 +1,4 @@
-import type { Stay } from '@stayfob/contracts';
+import type { Area, Stay } from '@stayfob/contracts';
 import { useQuery } from '@tanstack/react-query';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { Card, Heading, ListItem, QueryView, Text } from '../../components/ui';
@@ -6,6 +6,10 @@ import { useTranslation } from '../../context/LanguageContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { areasQuery } from '../../queries/staffQueries';
 import { GrantItem } from './GrantItem';
+
+/** Orders lifts last, as the access check does. */
+const compareAreaKinds = (left: Area, right: Area) =>
+  Number(left.kind === 'lift') - Number(right.kind === 'lift');
 
 export function GrantSection({ stay }: { stay: Stay }) {
   const { t } = useTranslation();
@@ -21,7 +25,7 @@ export function GrantSection({ stay }: { stay: Stay }) {
       <QueryView query={query}>
         {(areas) => (
           <Card role="group" aria-label={title}>
-            {areas.map((area) => (
+            {[...areas].sort(compareAreaKinds).map((area) => (
               <GrantItem key={area.id} stay={stay} area={area} />
             ))}
             {areas.length === 0 && (

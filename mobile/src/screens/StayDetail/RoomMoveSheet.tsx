@@ -1,4 +1,4 @@
-import { stayUpdateSchema, type Stay, type StayUpdate } from '@stayfob/contracts';
+import { stayUpdateSchema, type Room, type Stay, type StayUpdate } from '@stayfob/contracts';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { staysApi } from '../../api/staysApi';
@@ -8,6 +8,10 @@ import { useStayMutation } from '../../hooks/useStayMutation';
 import { useZodForm } from '../../hooks/useZodForm';
 import { RoomField } from '../Stays/RoomField';
 import { getStayChanges } from '../Stays/stayChanges';
+
+/** Orders `vacant_clean` rooms first. */
+const compareReadiness = (left: Room, right: Room) =>
+  Number(right.status === 'vacant_clean') - Number(left.status === 'vacant_clean');
 
 interface RoomMoveSheetProps {
   stay: Stay;
@@ -26,6 +30,11 @@ export function RoomMoveSheet({ stay, onClose }: RoomMoveSheetProps) {
   );
   const isBooked = stay.status === 'booked';
   const title = t(initialRoomNumber ? 'staffStays.move.title' : 'staffStays.move.assignTitle');
+
+  function selectRooms(rooms: Room[]) {
+    const otherRooms = rooms.filter((room) => room.number !== initialRoomNumber);
+    return isBooked ? otherRooms : otherRooms.sort(compareReadiness);
+  }
 
   return (
     <FormSheet
@@ -48,6 +57,7 @@ export function RoomMoveSheet({ stay, onClose }: RoomMoveSheetProps) {
         hint={t('staffStays.move.roomTypeHint')}
         error={fieldState.error?.message}
         optional={isBooked && initialRoomNumber !== null}
+        selectRooms={selectRooms}
         roomId={field.value ?? null}
         onChange={(room) => {
           form.setValue('room_type_id', room?.room_type_id ?? stay.room_type_id);

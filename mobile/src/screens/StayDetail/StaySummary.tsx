@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, Card, ListItem } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { spacing } from '../../theme';
 import { countDays } from '../../utils/localDate';
 import type { StayAction } from './StayActionSheet';
@@ -22,6 +23,8 @@ interface StaySummaryProps {
 export function StaySummary({ stay, timeZone, onAction }: StaySummaryProps) {
   const { t } = useTranslation();
   const { formatDateRange, formatDateTime } = useDateFormatter(timeZone);
+  const navigation = useStackNavigation();
+  const roomId = stay.room_id;
   const nights = t('staffStays.nights', { count: countDays(stay.starts_on, stay.ends_on) });
   const noRoomText = t(
     stay.status === 'booked' ? 'staffStays.detail.roomAtCheckIn' : 'staffStays.detail.noRoom',
@@ -39,6 +42,7 @@ export function StaySummary({ stay, timeZone, onAction }: StaySummaryProps) {
           icon={BedDouble}
           title={stay.room_number ? t('access.roomNumber', { room: stay.room_number }) : noRoomText}
           subtitle={stay.room_type_name}
+          onPress={roomId ? () => navigation.navigate('RoomDetail', { roomId }) : undefined}
         />
         {stay.checked_in_at !== null && (
           <ListItem

@@ -19,23 +19,21 @@ interface RoomFieldProps extends FieldProps {
   onChange: (room: Room | null) => void;
   /** Offers "Any free room", which leaves the choice to check-in. */
   optional: boolean;
-  /** Lists only the rooms of this type, and the selected room. */
-  roomTypeId?: string;
+  /** Filters and orders the hotel's rooms. */
+  selectRooms: (rooms: Room[]) => Room[];
 }
 
 export function RoomField({
   roomId,
   onChange,
   optional,
-  roomTypeId,
+  selectRooms,
   ...fieldProps
 }: RoomFieldProps) {
   const { t } = useTranslation();
   const roomsQuery = useQuery(createRoomsQuery());
   const { data: roomTypes } = useQuery(roomTypesQuery);
   const anyRoomOptions = optional ? [{ value: null, label: t('staffStays.form.anyRoom') }] : [];
-  const isListed = (room: Room) =>
-    !roomTypeId || room.room_type_id === roomTypeId || room.id === roomId;
 
   function createOption(room: Room): Option<string> {
     const details = [
@@ -61,7 +59,7 @@ export function RoomField({
     >
       {(rooms) => (
         <SelectField<string | null>
-          options={[...anyRoomOptions, ...rooms.filter(isListed).map(createOption)]}
+          options={[...anyRoomOptions, ...selectRooms(rooms).map(createOption)]}
           value={roomId}
           onChange={(value) => onChange(rooms.find(({ id }) => id === value) ?? null)}
           {...fieldProps}

@@ -2,30 +2,21 @@ import {
   GUEST_COUNT_RANGE,
   stayCreateSchema,
   type Hotel,
-  type RoomType,
   type Stay,
   type StayCreate,
 } from '@stayfob/contracts';
 import { useQuery } from '@tanstack/react-query';
-import BedDouble from 'lucide-react-native/icons/bed-double';
 import { useState } from 'react';
 import { staysApi } from '../../api/staysApi';
-import {
-  EmptyState,
-  FormSheet,
-  FormStepperField,
-  QueryView,
-  Sheet,
-  showToast,
-} from '../../components/ui';
+import { FormSheet, FormStepperField, QueryView, Sheet, showToast } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useOpenStay } from '../../hooks/useOpenStay';
 import { useHotelDate } from '../../hooks/useServerClock';
 import { useStayMutation } from '../../hooks/useStayMutation';
 import { useZodForm } from '../../hooks/useZodForm';
-import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { hotelQuery, roomTypesQuery } from '../../queries/staffQueries';
+import { hotelQuery } from '../../queries/staffQueries';
 import { addDays } from '../../utils/localDate';
+import { RoomTypePrompt } from './RoomTypePrompt';
 import { getStayChanges } from './stayChanges';
 import { StayDateFields } from './StayDateFields';
 import { EmailLanguageField, StayGuestFields } from './StayGuestFields';
@@ -40,22 +31,20 @@ interface StayFormSheetProps {
 interface StayFormProps extends StayFormSheetProps {
   title: string;
   hotel: Hotel;
-  roomTypes: RoomType[];
 }
 
-function StayForm({ title, stay: currentStay, hotel, roomTypes, onClose }: StayFormProps) {
+function StayForm({ title, stay: currentStay, hotel, onClose }: StayFormProps) {
   const { t, locale } = useTranslation();
   const openStay = useOpenStay();
   const today = useHotelDate(hotel.timezone);
   // Changes are relative to the record that filled the form, not to later live updates.
   const [stay] = useState(currentStay);
-  const onlyRoomType = roomTypes.length === 1 ? roomTypes[0] : undefined;
   const form = useZodForm(stayCreateSchema, {
     guest_email: stay?.guest_email ?? '',
     surname: stay?.surname ?? '',
     starts_on: stay?.starts_on ?? today,
     ends_on: stay?.ends_on ?? addDays(today, 1),
-    room_type_id: stay?.room_type_id ?? onlyRoomType?.id ?? '',
+    room_type_id: stay?.room_type_id ?? '',
     room_id: stay?.room_id ?? null,
     guests: stay?.guests ?? GUEST_COUNT_RANGE.min,
     locale,
@@ -81,9 +70,10 @@ function StayForm({ title, stay: currentStay, hotel, roomTypes, onClose }: StayF
       onSubmit={submitStay}
       onClose={onClose}
     >
+      <RoomTypePrompt />
       <StayGuestFields stay={stay} />
       <StayDateFields hotel={hotel} />
-      {stay?.status !== 'checked_in' && <StayRoomFields roomTypes={roomTypes} />}
+      {stay?.status !== 'checked_in' && <StayRoomFields />}
       <FormStepperField
         control={form.control}
         name="guests"
@@ -97,31 +87,13 @@ function StayForm({ title, stay: currentStay, hotel, roomTypes, onClose }: StayF
 
 export function StayFormSheet(props: StayFormSheetProps) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const hotel = useQuery(hotelQuery);
-  const roomTypes = useQuery(roomTypesQuery);
   const title = t(props.stay ? 'staffStays.edit' : 'staffStays.create');
-
-  function openRoomTypes() {
-    props.onClose();
-    navigation.navigate('RoomTypes');
-  }
-
-  if (hotel.data && roomTypes.data?.length) {
-    return <StayForm title={title} hotel={hotel.data} roomTypes={roomTypes.data} {...props} />;
-  }
+  if (hotel.data) return <StayForm title={title} hotel={hotel.data} {...props} />;
+  // The default dates need the hotel's time zone.
   return (
     <Sheet title={title} onClose={props.onClose}>
-      <QueryView<unknown> query={hotel.data ? roomTypes : hotel}>
-        {() => (
-          <EmptyState
-            icon={BedDouble}
-            title={t('staffStays.form.noRoomTypesTitle')}
-            message={t('staffStays.form.noRoomTypesMessage')}
-            action={{ label: t('staff.roomTypes.add'), onPress: openRoomTypes }}
-          />
-        )}
-      </QueryView>
+      <QueryView query={hotel}>{() => null}</QueryView>
     </Sheet>
   );
 }

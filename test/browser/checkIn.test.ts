@@ -165,6 +165,28 @@ test('explains a cancelled booking and an ended one', async ({ page, system, hot
   await expect(getCheckInButton(page)).toBeDisabled();
 });
 
+test('opens long terms in a sheet, and reveals a refusal on a small phone', async ({
+  page,
+  system,
+  hotel,
+}) => {
+  await hotel.staff.patch('/hotel', { terms: `${'No smoking.\n'.repeat(100)}No pets.` });
+  const stay = await hotel.createStay();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await signIn(page, system, stay.guest_email);
+  await findBooking(page, stay.booking_code, 'Wrong');
+  await expect(page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+  await findBooking(page, stay.booking_code, stay.surname);
+  await page.getByRole('button', { name: 'Read all' }).click();
+  await expect(page.getByRole('dialog', { name: 'Hotel terms' })).toContainText('No pets.');
+  await expectNoAxeViolationsInBothThemes(page);
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await hotel.staff.post(`/stays/${stay.id}/cancel`);
+  await confirmCheckIn(page);
+  await expect(page.getByText('This stay was cancelled')).toBeInViewport({ ratio: 1 });
+});
+
 test('opens the Room tab when the response to a check-in is lost', async ({
   page,
   system,

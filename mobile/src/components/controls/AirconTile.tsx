@@ -1,5 +1,4 @@
 import { AIRCON_MODES, FAN_SPEEDS, TEMPERATURE_RANGE } from '@stayfob/contracts';
-import AirVent from 'lucide-react-native/icons/air-vent';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { spacing } from '../../theme';
@@ -29,7 +28,7 @@ export function AirconTile(props: TileProps) {
       : formatTemperature(celsius, translator);
 
   return (
-    <DeviceTile control={control} icon={AirVent} hasPendingValue={requestedTemperature.isPending}>
+    <DeviceTile control={control} hasPendingValue={requestedTemperature.isPending}>
       <View style={styles.settings}>
         <View>
           <Stepper

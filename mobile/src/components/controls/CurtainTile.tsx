@@ -1,5 +1,4 @@
 import { POSITION_RANGE } from '@stayfob/contracts';
-import Blinds from 'lucide-react-native/icons/blinds';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { spacing } from '../../theme';
@@ -30,7 +29,7 @@ export function CurtainTile(props: TileProps) {
   };
 
   return (
-    <DeviceTile control={control} icon={Blinds} hasPendingValue={requestedPosition.isPending}>
+    <DeviceTile control={control} hasPendingValue={requestedPosition.isPending}>
       <PercentageSlider
         label={t('controls.position', { name: device.name })}
         range={POSITION_RANGE}

@@ -1,5 +1,4 @@
 import { STATE_KEYS_BY_DEVICE_TYPE } from '@stayfob/contracts';
-import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,19 +6,19 @@ import { useTranslation } from '../../context/LanguageContext';
 import { useCommandFeedback } from '../../hooks/useCommandFeedback';
 import { spacing } from '../../theme';
 import { StatusLine } from '../access/StatusLine';
+import { DEVICE_ICONS } from '../devices/deviceIcons';
 import { Badge, ListItem, Spinner, Switch } from '../ui';
 import { describeDeviceState } from './deviceStateText';
 import type { DeviceControl } from './useDeviceControl';
 
 interface DeviceTileProps extends PropsWithChildren {
   control: DeviceControl;
-  icon: LucideIcon;
   /** True while a slider or stepper displays a value that the device has not reported. */
   hasPendingValue?: boolean;
 }
 
 /** What every tile shares: name, reported state, power switch, pending mark, badge and failure. */
-export function DeviceTile({ control, icon, hasPendingValue, children }: DeviceTileProps) {
+export function DeviceTile({ control, hasPendingValue, children }: DeviceTileProps) {
   const translator = useTranslation();
   const { t } = translator;
   const { device, state, isDisabled, sendParams } = control;
@@ -33,7 +32,7 @@ export function DeviceTile({ control, icon, hasPendingValue, children }: DeviceT
   return (
     <View role="group" aria-label={device.name}>
       <ListItem
-        icon={icon}
+        icon={DEVICE_ICONS[device.type]}
         iconColor={device.online && device.state.on !== false ? 'accent' : 'outline'}
         title={device.name}
         titleColor={device.online ? 'text' : 'secondaryText'}
@@ -74,7 +73,7 @@ export function DeviceTile({ control, icon, hasPendingValue, children }: DeviceT
 
 const styles = StyleSheet.create({
   action: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  // The width is reserved, so that a long name does not rewrap and move the controls below it.
-  pendingMark: { width: spacing.lg },
+  // The space is reserved, so that the mark does not move the controls below it during input.
+  pendingMark: { width: spacing.lg, height: spacing.lg },
   failure: { paddingBottom: spacing.md },
 });

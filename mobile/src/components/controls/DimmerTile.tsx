@@ -1,5 +1,4 @@
 import { BRIGHTNESS_RANGE } from '@stayfob/contracts';
-import LampCeiling from 'lucide-react-native/icons/lamp-ceiling';
 import { useTranslation } from '../../context/LanguageContext';
 import { DeviceTile } from './DeviceTile';
 import { PercentageSlider } from './PercentageSlider';
@@ -20,13 +19,14 @@ export function DimmerTile(props: TileProps) {
   return (
     <DeviceTile
       control={control}
-      icon={LampCeiling}
+
       hasPendingValue={requestedBrightness.isPending}
     >
       <PercentageSlider
         label={t('controls.brightness', { name: device.name })}
         range={BRIGHTNESS_RANGE}
         requestedValue={requestedBrightness}
+        inactive={device.state.on === false}
         disabled={isDisabled}
       />
     </DeviceTile>

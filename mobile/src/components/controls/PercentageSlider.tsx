@@ -10,6 +10,7 @@ interface PercentageSliderProps {
   label: string;
   range: ValueRange;
   requestedValue: RequestedValue;
+  inactive?: boolean;
   disabled: boolean;
 }
 

@@ -24,12 +24,10 @@ interface RoomControlsProps {
   /** The devices of a guest's stay or of a staff list. Doors and lifts are skipped. */
   devices: readonly DeviceSummary[];
   disabled?: boolean;
-  /** Null omits the section headings. */
-  headingLevel?: 2 | 3 | null;
 }
 
 /** A heading and a card for each kind of device, as siblings that the parent spaces. */
-export function RoomControls({ devices, disabled, headingLevel = 2 }: RoomControlsProps) {
+export function RoomControls({ devices, disabled }: RoomControlsProps) {
   const { t } = useTranslation();
   return CONTROL_SECTIONS.map(({ titleKey, tileByType }) => {
     const tiles = devices.flatMap((device) => {
@@ -39,7 +37,7 @@ export function RoomControls({ devices, disabled, headingLevel = 2 }: RoomContro
     if (tiles.length === 0) return null;
     return (
       <Fragment key={titleKey}>
-        {headingLevel && <Heading title={t(titleKey)} level={headingLevel} />}
+        <Heading title={t(titleKey)} />
         <Card>{tiles}</Card>
       </Fragment>
     );

@@ -7,8 +7,14 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { KeyCardFrame } from '../keyCard/KeyCardFrame';
 import { Card, ListItem, Text } from '../ui';
 
+interface StayOverviewProps extends PropsWithChildren {
+  stay: GuestStay;
+  /** The title of the row with `access_ends_at`. */
+  endTitle: string;
+}
+
 /** The key card and the times of a stay. `children` are further rows. */
-export function StayOverview({ stay, children }: PropsWithChildren<{ stay: GuestStay }>) {
+export function StayOverview({ stay, endTitle, children }: StayOverviewProps) {
   const { t } = useTranslation();
   const { formatDateTime } = useDateFormatter(stay.hotel.timezone);
   return (
@@ -24,11 +30,7 @@ export function StayOverview({ stay, children }: PropsWithChildren<{ stay: Guest
           title={t('stay.checkedIn')}
           subtitle={formatDateTime(stay.checked_in_at)}
         />
-        <ListItem
-          icon={Clock}
-          title={t('stay.checkOut.title')}
-          subtitle={formatDateTime(stay.access_ends_at)}
-        />
+        <ListItem icon={Clock} title={endTitle} subtitle={formatDateTime(stay.access_ends_at)} />
         {children}
       </Card>
     </>

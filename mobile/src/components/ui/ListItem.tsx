@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 /** From this font scale on, trailing content moves below the text. */
-const STACKED_FONT_SCALE = 1.4;
+export const STACKED_FONT_SCALE = 1.4;
 /** In a narrower window the text takes the space of the decorative icon. */
 const MIN_ICON_WINDOW_WIDTH = 350;
 

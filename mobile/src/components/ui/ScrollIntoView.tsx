@@ -16,7 +16,7 @@ export function ScrollIntoView(props: Omit<ViewProps, 'onLayout'>) {
     viewRef.current?.measureInWindow((_x, y, _width, height) => {
       const hiddenHeight = y + height + spacing.xl - visibleHeight;
       // A view further down was scrolled away by the user.
-      if (hiddenHeight > 0 && hiddenHeight < visibleHeight / 3) scrollBy?.(hiddenHeight);
+      if (hiddenHeight > 0 && y - visibleHeight < visibleHeight / 5) scrollBy?.(hiddenHeight);
     });
   }
 

@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { sizes, spacing } from '../../theme';
 import { useFillStyle } from './FillContext';
+import { STACKED_FONT_SCALE } from './ListItem';
 import type { ChoiceProps, OptionValue } from './options';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +15,7 @@ export function SegmentedControl<Value extends OptionValue>({
   disabled,
 }: ChoiceProps<Value>) {
   const styles = useStyles();
+  const hasTwoColumns = useWindowDimensions().fontScale >= STACKED_FONT_SCALE;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, useFillStyle()]}>
       {options.map((option) => {
@@ -25,7 +27,11 @@ export function SegmentedControl<Value extends OptionValue>({
             aria-checked={isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              hasTwoColumns && styles.halfWidth,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="secondaryStrong"
@@ -51,5 +57,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xxs + 2,
     borderRadius: sizes.touchTarget / 2,
   },
+  halfWidth: { minWidth: '50%' },
   selected: { backgroundColor: colors.accent },
 }));

@@ -1,11 +1,11 @@
 import NativeSlider from '@react-native-community/slider';
 import type { ValueRange } from '@stayfob/contracts';
 import { useState } from 'react';
-import { StyleSheet, View, type NativeSyntheticEvent } from 'react-native';
-import { useTheme } from '../../context/ThemeContext';
-import { opacities, sizes, spacing } from '../../theme';
+import { View, type NativeSyntheticEvent } from 'react-native';
+import { createThemedStyles, useTheme } from '../../context/ThemeContext';
+import { opacities, radii, sizes, spacing } from '../../theme';
 import { clampValue } from '../../utils/clampValue';
-import { Badge } from './Badge';
+import { Text } from './Text';
 
 /** A key press or screen reader action moves by this fraction of the range. */
 const INCREMENT_FRACTION = 0.1;
@@ -25,7 +25,7 @@ const INCREMENT_COUNT_BY_INPUT: Partial<Record<string, number>> = {
 interface SliderProps {
   /** The accessible name. */
   label: string;
-  /** Undefined if unknown; the thumb is then grey, at the minimum. */
+  /** Undefined if unknown; the thumb is then at the minimum. */
   value: number | undefined;
   range: ValueRange;
   formatValue: (value: number | undefined) => string;
@@ -33,6 +33,8 @@ interface SliderProps {
   onRelease: (value: number) => void;
   /** Called for each key press and screen reader action. */
   onStep: (value: number) => void;
+  /** Grey but operable, for a value that currently has no effect. */
+  inactive?: boolean;
   disabled?: boolean;
 }
 
@@ -47,12 +49,15 @@ export function Slider({
   formatValue,
   onRelease,
   onStep,
+  inactive,
   disabled = false,
 }: SliderProps) {
   const { colors } = useTheme();
+  const styles = useStyles();
   const [dragValue, setDragValue] = useState<number | null>(null);
   if (disabled && dragValue !== null) setDragValue(null);
   const thumbValue = dragValue ?? value ?? range.min;
+  const tintColor = inactive || value === undefined ? colors.outline : colors.accent;
 
   function handleInput(inputName: string): boolean {
     const incrementCount = INCREMENT_COUNT_BY_INPUT[inputName];
@@ -96,9 +101,9 @@ export function Slider({
           minimumValue={range.min}
           maximumValue={range.max}
           step={range.step}
-          minimumTrackTintColor={colors.accent}
+          minimumTrackTintColor={tintColor}
           maximumTrackTintColor={colors.border}
-          thumbTintColor={value === undefined ? colors.outline : colors.accent}
+          thumbTintColor={tintColor}
           onSlidingStart={setDragValue}
           onValueChange={(nextValue) =>
             setDragValue((current) => (current === null ? null : nextValue))
@@ -112,7 +117,11 @@ export function Slider({
         {dragValue !== null && (
           <View style={styles.tooltipTrack}>
             <View style={{ flexGrow: dragValue - range.min }} />
-            <Badge label={formatValue(dragValue)} color="text" />
+            <View style={styles.tooltip}>
+              <Text variant="secondaryStrong" color="onInverseSurface">
+                {formatValue(dragValue)}
+              </Text>
+            </View>
             <View style={{ flexGrow: range.max - dragValue }} />
           </View>
         )}
@@ -121,7 +130,7 @@ export function Slider({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
   slider: { height: sizes.touchTarget },
   disabled: { opacity: opacities.disabled },
   tooltipTrack: {
@@ -132,4 +141,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     pointerEvents: 'none',
   },
-});
+  tooltip: {
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xxs,
+    borderRadius: radii.field,
+    backgroundColor: colors.inverseSurface,
+  },
+}));

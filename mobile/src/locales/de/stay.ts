@@ -41,7 +41,6 @@ export const stay: Translations['stay'] = {
   checkIn: {
     title: 'Check-in',
     from: 'Check-in ab',
-    until: 'Check-out bis',
     guests: 'Gäste',
     terms: 'Bedingungen des Hotels',
     defaultTerms: 'Es gelten die Bedingungen Ihrer Buchung.',
@@ -55,6 +54,7 @@ export const stay: Translations['stay'] = {
   checkOut: {
     title: 'Check-out',
     action: 'Auschecken',
+    deadline: 'Check-out bis',
     submit: 'Jetzt auschecken',
     consequence:
       'Mit dem Check-out endet der Zugang zu Türen und Aufzügen sofort auf allen Telefonen. Holen Sie vorher Ihre Sachen aus dem Zimmer.',

@@ -35,7 +35,6 @@ export const stay = {
   checkIn: {
     title: 'Check-in',
     from: 'Check in from',
-    until: 'Check out by',
     guests: 'Guests',
     terms: 'Hotel terms',
     defaultTerms: 'The terms of your booking apply.',
@@ -49,6 +48,7 @@ export const stay = {
   checkOut: {
     title: 'Check-out',
     action: 'Check out',
+    deadline: 'Check out by',
     submit: 'Check out now',
     consequence:
       'When you check out, door and lift access end at once on every phone. Take your belongings with you first.',

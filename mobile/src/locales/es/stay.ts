@@ -40,7 +40,6 @@ export const stay: Translations['stay'] = {
   checkIn: {
     title: 'Check-in',
     from: 'Check-in desde el',
-    until: 'Check-out hasta el',
     guests: 'Huéspedes',
     terms: 'Condiciones del hotel',
     defaultTerms: 'Se aplican las condiciones de su reserva.',
@@ -54,6 +53,7 @@ export const stay: Translations['stay'] = {
   checkOut: {
     title: 'Check-out',
     action: 'Hacer el check-out',
+    deadline: 'Check-out hasta el',
     submit: 'Hacer el check-out ahora',
     consequence:
       'Al hacer el check-out, el acceso a puertas y ascensores termina de inmediato en todos los teléfonos. Recoja antes sus pertenencias.',

@@ -41,7 +41,6 @@ export const stay: Translations['stay'] = {
   checkIn: {
     title: 'Enregistrement',
     from: 'Arrivée à partir du',
-    until: 'Départ au plus tard le',
     guests: 'Personnes',
     terms: 'Conditions de l’hôtel',
     defaultTerms: 'Les conditions de votre réservation s’appliquent.',
@@ -55,6 +54,7 @@ export const stay: Translations['stay'] = {
   checkOut: {
     title: 'Départ',
     action: 'Enregistrer mon départ',
+    deadline: 'Départ au plus tard le',
     submit: 'Partir maintenant',
     consequence:
       'Dès votre départ enregistré, l’accès aux portes et aux ascenseurs prend fin sur tous les téléphones. Récupérez d’abord vos affaires.',

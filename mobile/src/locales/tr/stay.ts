@@ -38,7 +38,6 @@ export const stay: Translations['stay'] = {
   checkIn: {
     title: 'Otele giriş',
     from: 'En erken giriş',
-    until: 'En geç çıkış',
     guests: 'Misafir sayısı',
     terms: 'Otel koşulları',
     defaultTerms: 'Rezervasyonunuzun koşulları geçerlidir.',
@@ -52,6 +51,7 @@ export const stay: Translations['stay'] = {
   checkOut: {
     title: 'Otelden çıkış',
     action: 'Otelden çıkış yap',
+    deadline: 'En geç çıkış',
     submit: 'Şimdi çıkış yap',
     consequence:
       'Çıkış yaptığınızda kapı ve asansör erişimi tüm telefonlarda hemen sona erer. Önce eşyalarınızı yanınıza alın.',

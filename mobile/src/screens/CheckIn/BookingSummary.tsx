@@ -9,6 +9,9 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { radii, spacing } from '../../theme';
 import { countDays } from '../../utils/localDate';
 
+/** A longer hotel name takes more than two lines at the title size. */
+const MAX_TITLE_LENGTH = 32;
+
 export function BookingSummary({ booking }: { booking: Booking }) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -17,7 +20,12 @@ export function BookingSummary({ booking }: { booking: Booking }) {
   return (
     <>
       <View style={styles.header}>
-        <Text role="heading" aria-level={2} variant="title" color="keyCardText">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={booking.hotel.name.length > MAX_TITLE_LENGTH ? 'heading' : 'title'}
+          color="keyCardText"
+        >
           {booking.hotel.name}
         </Text>
         <Text color="keyCardSecondaryText">
@@ -32,7 +40,7 @@ export function BookingSummary({ booking }: { booking: Booking }) {
         />
         <ListItem
           icon={Clock}
-          title={t('stay.checkIn.until')}
+          title={t('stay.checkOut.deadline')}
           subtitle={formatDateTime(booking.access_ends_at)}
         />
       </Card>

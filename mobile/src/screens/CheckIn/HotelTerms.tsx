@@ -42,5 +42,5 @@ export function HotelTerms({ terms }: { terms: string | null }) {
 const styles = StyleSheet.create({
   container: { gap: spacing.xxs, paddingVertical: spacing.sm },
   withButton: { paddingBottom: 0 },
-  button: { alignSelf: 'flex-start', maxWidth: '100%', paddingHorizontal: 0 },
+  button: { justifyContent: 'flex-start', paddingHorizontal: 0 },
 });

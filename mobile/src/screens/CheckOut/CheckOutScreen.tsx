@@ -34,7 +34,7 @@ export function CheckOutScreen({ navigation }: StackScreenProps<'CheckOut'>) {
     >
       {stay && (
         <>
-          <StayOverview stay={stay} />
+          <StayOverview stay={stay} endTitle={t('stay.checkOut.deadline')} />
           <Notice variant="warning" message={t('stay.checkOut.consequence')} />
           {confirmation.isOpen && (
             <ConfirmationSheet

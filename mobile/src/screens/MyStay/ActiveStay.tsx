@@ -17,9 +17,6 @@ export function ActiveStay({ stay }: { stay: GuestStay }) {
   const isExpired = useHasPassed(access_ends_at);
   return (
     <>
-      <StayOverview stay={stay}>
-        {hotel.phone ? <CallHotelItem hotel={hotel} /> : null}
-      </StayOverview>
       {isExpired && (
         <Notice
           variant="warning"
@@ -29,6 +26,9 @@ export function ActiveStay({ stay }: { stay: GuestStay }) {
           })}
         />
       )}
+      <StayOverview stay={stay} endTitle={t('stay.checkOut.title')}>
+        {hotel.phone ? <CallHotelItem hotel={hotel} /> : null}
+      </StayOverview>
       <Button
         label={t('stay.checkOut.action')}
         disabled={!isConnected}

@@ -3,7 +3,14 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { Keyboard, StyleSheet } from 'react-native';
-import { Button, EmptyState, FormTextField, IconButton, Notice } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  FormTextField,
+  IconButton,
+  Notice,
+  ScrollIntoView,
+} from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useBookingErrorMessage } from '../../hooks/useBookingErrorMessage';
 import { useClaimBooking } from '../../hooks/useGuestStayMutations';
@@ -81,7 +88,11 @@ export function BookingForm() {
         enterKeyHint="go"
         onSubmitEditing={() => void submitForm()}
       />
-      <Notice variant="error" message={errorMessage} />
+      {errorMessage ? (
+        <ScrollIntoView>
+          <Notice variant="error" message={errorMessage} />
+        </ScrollIntoView>
+      ) : null}
       <Button
         label={t('stay.booking.find')}
         loading={isPending}

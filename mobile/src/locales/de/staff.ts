@@ -71,7 +71,6 @@ export const staff: Translations['staff'] = {
   },
   settings: {
     title: 'Einstellungen',
-    account: 'Ihr Konto',
   },
   hotel: {
     title: 'Hoteldaten',
@@ -87,7 +86,7 @@ export const staff: Translations['staff'] = {
   },
   roomTypes: {
     title: 'Zimmertypen',
-    summary: 'Und ihre Bereiche',
+    summary: 'Namen und Bereiche',
     add: 'Neuer Zimmertyp',
     edit: 'Zimmertyp bearbeiten',
     delete: 'Zimmertyp löschen',
@@ -119,7 +118,8 @@ export const staff: Translations['staff'] = {
       needs_cleaning: 'Zu reinigen',
       out_of_service: 'Außer Betrieb',
     },
-    occupiedHint: 'Um den Status zu ändern, checken Sie den Gast aus oder verlegen Sie ihn.',
+    assignable: 'Check-in möglich',
+    notAssignable: 'Kein Check-in möglich',
     emptyTitle: 'Noch keine Zimmer',
     emptyMessage: 'Legen Sie jedes Zimmer an, danach sein Türschloss und weitere Geräte.',
     noMatchesMessage: 'Kein Zimmer passt zu Suche und Filter.',

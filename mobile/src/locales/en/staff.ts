@@ -68,7 +68,6 @@ export const staff = {
   },
   settings: {
     title: 'Settings',
-    account: 'Your account',
   },
   hotel: {
     title: 'Hotel settings',
@@ -84,7 +83,7 @@ export const staff = {
   },
   roomTypes: {
     title: 'Room types',
-    summary: 'And the areas each one opens',
+    summary: 'Names and included areas',
     add: 'New room type',
     edit: 'Edit room type',
     delete: 'Delete room type',
@@ -115,7 +114,8 @@ export const staff = {
       needs_cleaning: 'Needs cleaning',
       out_of_service: 'Out of service',
     },
-    occupiedHint: 'To change the status, check the guest out or move them.',
+    assignable: 'Guests can check in',
+    notAssignable: 'Guests cannot check in',
     emptyTitle: 'No rooms yet',
     emptyMessage: 'Add each room, then its door lock and other devices.',
     noMatchesMessage: 'No room fits this search and filter.',

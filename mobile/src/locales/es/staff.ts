@@ -71,7 +71,6 @@ export const staff: Translations['staff'] = {
   },
   settings: {
     title: 'Ajustes',
-    account: 'Su cuenta',
   },
   hotel: {
     title: 'Datos del hotel',
@@ -87,7 +86,7 @@ export const staff: Translations['staff'] = {
   },
   roomTypes: {
     title: 'Tipos de habitación',
-    summary: 'Y las zonas que abre cada uno',
+    summary: 'Nombres y zonas incluidas',
     add: 'Nuevo tipo de habitación',
     edit: 'Editar tipo de habitación',
     delete: 'Eliminar tipo de habitación',
@@ -119,7 +118,8 @@ export const staff: Translations['staff'] = {
       needs_cleaning: 'Por limpiar',
       out_of_service: 'Fuera de servicio',
     },
-    occupiedHint: 'Para cambiar el estado, haga el check-out del huésped o trasládelo.',
+    assignable: 'Admite check-in',
+    notAssignable: 'No admite check-in',
     emptyTitle: 'Aún no hay habitaciones',
     emptyMessage: 'Añada cada habitación y, después, su cerradura y demás dispositivos.',
     noMatchesMessage: 'Ninguna habitación coincide con la búsqueda y el filtro.',

@@ -70,7 +70,6 @@ export const staff: Translations['staff'] = {
   },
   settings: {
     title: 'Réglages',
-    account: 'Votre compte',
   },
   hotel: {
     title: 'Réglages de l’hôtel',
@@ -86,7 +85,7 @@ export const staff: Translations['staff'] = {
   },
   roomTypes: {
     title: 'Types de chambre',
-    summary: 'Et les espaces qu’ils ouvrent',
+    summary: 'Noms et espaces inclus',
     add: 'Nouveau type de chambre',
     edit: 'Modifier le type de chambre',
     delete: 'Supprimer le type de chambre',
@@ -119,7 +118,8 @@ export const staff: Translations['staff'] = {
       needs_cleaning: 'À nettoyer',
       out_of_service: 'Hors service',
     },
-    occupiedHint: 'Pour changer l’état, enregistrez le départ du client ou changez-le de chambre.',
+    assignable: 'Arrivée possible',
+    notAssignable: 'Arrivée impossible',
     emptyTitle: 'Aucune chambre',
     emptyMessage: 'Ajoutez chaque chambre, puis sa serrure et ses autres appareils.',
     noMatchesMessage: 'Aucune chambre ne correspond à cette recherche et à ce filtre.',

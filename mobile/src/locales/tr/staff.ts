@@ -71,7 +71,6 @@ export const staff: Translations['staff'] = {
   },
   settings: {
     title: 'Ayarlar',
-    account: 'Hesabınız',
   },
   hotel: {
     title: 'Otel ayarları',
@@ -87,7 +86,7 @@ export const staff: Translations['staff'] = {
   },
   roomTypes: {
     title: 'Oda tipleri',
-    summary: 'Ve her birinin açtığı alanlar',
+    summary: 'Adlar ve dahil alanlar',
     add: 'Yeni oda tipi',
     edit: 'Oda tipini düzenle',
     delete: 'Oda tipini sil',
@@ -118,7 +117,8 @@ export const staff: Translations['staff'] = {
       needs_cleaning: 'Temizlenecek',
       out_of_service: 'Hizmet dışı',
     },
-    occupiedHint: 'Durumu değiştirmek için misafirin çıkışını yapın veya odasını değiştirin.',
+    assignable: 'Misafirler giriş yapabilir',
+    notAssignable: 'Misafirler giriş yapamaz',
     emptyTitle: 'Henüz oda yok',
     emptyMessage: 'Her odayı, ardından kapı kilidini ve diğer cihazlarını ekleyin.',
     noMatchesMessage: 'Bu arama ve filtreye uyan oda yok.',

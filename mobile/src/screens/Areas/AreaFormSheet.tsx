@@ -93,8 +93,6 @@ export function AreaFormSheet({ area, onDeleted, onClose }: AreaFormSheetProps) 
                 )}
               />
             )}
-            <FormTextField control={control} name="device.name" label={t('staff.devices.name')} />
-            <GatewayAddressField control={control} name="device.gateway_address" />
             <DefaultGrantsField
               control={control}
               name="default_room_type_ids"
@@ -107,6 +105,8 @@ export function AreaFormSheet({ area, onDeleted, onClose }: AreaFormSheetProps) 
               name="hours"
               render={({ field }) => <HoursEditor value={field.value} onChange={field.onChange} />}
             />
+            <FormTextField control={control} name="device.name" label={t('staff.devices.name')} />
+            <GatewayAddressField control={control} name="device.gateway_address" />
           </>
         )}
       </QueryView>

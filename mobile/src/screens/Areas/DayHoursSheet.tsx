@@ -99,6 +99,7 @@ export function DayHoursSheet({ hours, weekday, onChange, onClose }: DayHoursShe
         value={mode}
         onChange={(value) => form.setValue('mode', value, { shouldDirty: true })}
       />
+      <FormCheckboxField control={control} name="appliesToAllDays" label={t('staff.hours.copy')} />
       {mode === 'intervals' && fields.map(({ id }, index) => renderInterval(id, index))}
       {mode === 'intervals' && fields.length < MAX_INTERVALS_PER_DAY && (
         <Button
@@ -109,7 +110,6 @@ export function DayHoursSheet({ hours, weekday, onChange, onClose }: DayHoursShe
           onPress={() => append({ open: '', close: '' })}
         />
       )}
-      <FormCheckboxField control={control} name="appliesToAllDays" label={t('staff.hours.copy')} />
     </FormSheet>
   );
 }

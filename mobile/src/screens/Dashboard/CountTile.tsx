@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
-import { Card, Icon, IconBadge, Text, Touchable } from '../../components/ui';
+import { Card, Columns, Icon, IconBadge, Skeleton, Text, Touchable } from '../../components/ui';
+import { useTranslation } from '../../context/LanguageContext';
 import { spacing, type ColorName } from '../../theme';
 
 interface CountTileProps {
@@ -35,8 +36,23 @@ export function CountTile({ icon, label, period, count, alertColor, onPress }: C
   );
 }
 
+export function CountSkeleton() {
+  const { t } = useTranslation();
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton width="60%" height={20} />
+      <Columns>
+        {Array.from({ length: 4 }, (_, index) => (
+          <Skeleton key={index} height={162} />
+        ))}
+      </Columns>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  skeleton: { gap: spacing.sm },
   count: { marginBottom: spacing.xxs },
 });

@@ -6,15 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Settings from 'lucide-react-native/icons/settings';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { AccessLogLink } from '../../components/property/AccessLogLink';
-import {
-  Card,
-  Columns,
-  IconButton,
-  ListSkeleton,
-  QueryView,
-  Screen,
-  Text,
-} from '../../components/ui';
+import { Card, Columns, IconButton, QueryView, Screen, Text } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useCalendarFormatter } from '../../hooks/useDateFormatter';
 import { useDisclosure } from '../../hooks/useDisclosure';
@@ -22,7 +14,7 @@ import { useTabAction } from '../../navigation/TabActionContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { createStaysQuery, dashboardQuery, hotelQuery } from '../../queries/staffQueries';
 import { StayFormSheet } from '../Stays/StayFormSheet';
-import { CountTile } from './CountTile';
+import { CountSkeleton, CountTile } from './CountTile';
 import { SetupChecklist } from './SetupChecklist';
 
 export function DashboardScreen() {
@@ -49,7 +41,7 @@ export function DashboardScreen() {
         }
         onRefresh={dashboard.refetch}
       >
-        <QueryView query={dashboard} skeleton={<ListSkeleton rowCount={4} />}>
+        <QueryView query={dashboard} skeleton={<CountSkeleton />}>
           {(counts) => (
             <>
               <Text variant="secondary">

@@ -10,7 +10,7 @@ import { createRoomQuery, roomTypesQuery } from '../../queries/staffQueries';
 import { formatFloor } from '../../utils/formatFloor';
 import { RoomDeviceSection } from './RoomDeviceSection';
 import { RoomFormSheet } from './RoomFormSheet';
-import { RoomStatusSection } from './RoomStatusSection';
+import { RoomStatusItem } from './RoomStatusItem';
 
 export function RoomDetailScreen({ route, navigation }: StackScreenProps<'RoomDetail'>) {
   const { t } = useTranslation();
@@ -32,6 +32,9 @@ export function RoomDetailScreen({ route, navigation }: StackScreenProps<'RoomDe
               title={t('access.floor', { floor: formatFloor(room.floor) })}
               subtitle={roomTypes?.find(({ id }) => id === room.room_type_id)?.name}
             />
+            <RoomStatusItem room={room} />
+          </Card>
+          <Card>
             <ListItem
               icon={SlidersHorizontal}
               title={t('staff.test.devices')}
@@ -39,7 +42,6 @@ export function RoomDetailScreen({ route, navigation }: StackScreenProps<'RoomDe
             />
             <AccessLogLink filter={{ room_id: roomId }} />
           </Card>
-          <RoomStatusSection room={room} />
           <RoomDeviceSection roomId={roomId} timeZone={timeZone} />
         </>
       )}

@@ -34,7 +34,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>) {
             </Card>
           )}
         </QueryView>
-        <Heading title={t('staff.settings.account')} />
+        <Heading title={t('common.tabs.Profile')} />
         <ProfileSettings />
       </Screen>
       {hotelSheet.isOpen && hotel.data && (

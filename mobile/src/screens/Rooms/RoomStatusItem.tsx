@@ -1,59 +1,65 @@
 import { ROOM_STATUSES, type Room, type RoomStatus } from '@stayfob/contracts';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { roomsApi } from '../../api/roomsApi';
-import { Card, ChipGroup, Heading, ListItem, Text } from '../../components/ui';
+import { ListItem, OptionSheet, Spinner } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useCalendarFormatter } from '../../hooks/useDateFormatter';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { createRoomQuery } from '../../queries/staffQueries';
 import { RoomStatusBadge } from './RoomStatusBadge';
 
 const MANUAL_STATUSES = ROOM_STATUSES.filter((status) => status !== 'occupied');
 
 /** The guest of an occupied room, or the status selector of any other room. */
-export function RoomStatusSection({ room }: { room: Room }) {
+export function RoomStatusItem({ room }: { room: Room }) {
   const { t } = useTranslation();
   const { formatDate } = useCalendarFormatter();
   const navigation = useStackNavigation();
-  const queryClient = useQueryClient();
+  const statusSheet = useDisclosure();
   const { saveRecord } = usePropertyWrite();
   const statusUpdate = useMutation({
     mutationFn: (status: RoomStatus) => saveRecord(roomsApi.updateRoom(room.id, { status })),
-    onSuccess: (savedRoom) =>
-      queryClient.setQueryData(createRoomQuery(room.id).queryKey, savedRoom),
   });
   const { stay } = room;
+  const badge = <RoomStatusBadge status={room.status} />;
 
+  if (stay) {
+    return (
+      <ListItem
+        icon={UserRound}
+        title={stay.surname}
+        subtitle={t('access.until', { time: formatDate(stay.ends_on) })}
+        accessory={badge}
+        onPress={() => navigation.navigate('StayDetail', { stayId: stay.id })}
+      />
+    );
+  }
   return (
     <>
-      <Heading
+      <ListItem
+        icon={Sparkles}
         title={t('staff.rooms.status')}
-        action={stay && <RoomStatusBadge status={room.status} />}
+        accessory={statusUpdate.isPending ? <Spinner /> : badge}
+        aria-busy={statusUpdate.isPending}
+        disabled={statusUpdate.isPending}
+        onPress={statusSheet.open}
       />
-      {stay ? (
-        <>
-          <Card>
-            <ListItem
-              icon={UserRound}
-              title={stay.surname}
-              subtitle={t('access.until', { time: formatDate(stay.ends_on) })}
-              onPress={() => navigation.navigate('StayDetail', { stayId: stay.id })}
-            />
-          </Card>
-          <Text variant="secondary">{t('staff.rooms.occupiedHint')}</Text>
-        </>
-      ) : (
-        <ChipGroup<RoomStatus>
-          label={t('staff.rooms.status')}
+      {statusSheet.isOpen && (
+        <OptionSheet<RoomStatus>
+          title={t('staff.rooms.status')}
           options={MANUAL_STATUSES.map((value) => ({
             value,
             label: t(`staff.rooms.statuses.${value}`),
+            description: t(
+              value === 'vacant_clean' ? 'staff.rooms.assignable' : 'staff.rooms.notAssignable',
+            ),
           }))}
-          value={statusUpdate.isPending ? statusUpdate.variables : room.status}
-          disabled={statusUpdate.isPending}
+          value={room.status}
           onChange={(status) => statusUpdate.mutate(status)}
+          onClose={statusSheet.close}
         />
       )}
     </>

@@ -67,7 +67,7 @@ test('adds, edits and deletes a room, and keeps the input of a refused save', as
 
   await getButton(page, 'Status Vacant, clean').click();
   await expectNoAxeViolationsInBothThemes(page);
-  await selectOption(page, 'Out of service');
+  await page.getByRole('radio', { name: 'Out of service' }).click();
   await getButton(page, 'Edit room').click();
   await fillFields(page, { 'Room number': '9A' });
   await saveSheet(page);
@@ -91,9 +91,9 @@ test('explains why a room with a current stay cannot be deleted', async ({
   const reservation = await hotel.createStay({ room_id: hotel.room412.id });
   await signIn(page, system, hotel.staff.user.email);
   await openRoom(page, '305');
-  await expect(getButton(page, /^Test Until/)).toContainText('Occupied');
+  await expect(getButton(page, /^Test Occupied/)).toContainText('12 June');
   await expect(getButton(page, /^Status/)).toHaveCount(0);
-  await getButton(page, /^Test Until/).click();
+  await getButton(page, /^Test Occupied/).click();
   await expect(page.getByText(guest.user.email).first()).toBeVisible();
   await goBack(page);
   await getButton(page, 'Edit room').click();

@@ -1,7 +1,7 @@
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Checkbox } from './Checkbox';
-import { ChipGroup, MultiChipGroup } from './ChipGroup';
+import { ChipGroup } from './ChipGroup';
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
 import { Field, FieldError, type FieldProps } from './Field';
 import { ListItem } from './ListItem';
@@ -30,26 +30,22 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   return <DateTimeField value={value ?? ''} onChange={onChange} error={error} {...props} />;
 }
 
-interface ChipFieldProps extends FieldProps, ChoiceProps<OptionValue> {
-  /** The form value is an array of option values. */
-  multiple?: boolean;
+interface ChipFieldProps<Value extends OptionValue> extends FieldProps, ChoiceProps<Value> {
+  /** Replaces the update of the form value, for a choice that also changes other fields. */
+  onSelect?: (value: Value) => void;
 }
 
-export function FormChipField<Values extends FieldValues, Output>({
+export function FormChipField<Values extends FieldValues, Output, Value extends OptionValue>({
   control,
   name,
-  multiple,
   hint,
+  onSelect,
   ...props
-}: BoundProps<ChipFieldProps, Values, Output>) {
+}: BoundProps<ChipFieldProps<Value>, Values, Output>) {
   const { value, onChange, error } = useFormField({ control, name });
   return (
     <Field label={props.label} hint={hint} error={error}>
-      {multiple ? (
-        <MultiChipGroup<OptionValue> value={value ?? []} onChange={onChange} {...props} />
-      ) : (
-        <ChipGroup<OptionValue> value={value} onChange={onChange} {...props} />
-      )}
+      <ChipGroup<Value> value={value} onChange={onSelect ?? onChange} {...props} />
     </Field>
   );
 }

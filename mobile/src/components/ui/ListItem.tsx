@@ -31,6 +31,8 @@ export interface ListItemProps extends Omit<TouchableProps, 'children' | 'style'
   action?: ReactNode;
   /** Default: shown if the row has `onPress` and no `action`. */
   chevron?: boolean;
+  /** Replaces the chevron, and stays at the end of the row at every font scale. */
+  indicator?: ReactNode;
 }
 
 export function ListItem({
@@ -45,6 +47,7 @@ export function ListItem({
   accessory,
   action,
   chevron,
+  indicator,
   ...touchableProps
 }: ListItemProps) {
   const { width, fontScale } = useWindowDimensions();
@@ -78,7 +81,8 @@ export function ListItem({
         {isStacked && <View style={styles.stackedTrailing}>{trailing}</View>}
       </View>
       {!isStacked && trailing}
-      {(chevron ?? (isPressable && !action)) && <Icon icon={ChevronRight} size={18} />}
+      {indicator ??
+        ((chevron ?? (isPressable && !action)) && <Icon icon={ChevronRight} size={18} />)}
     </>
   );
   const mainStyle = [styles.main, !isStacked && styles.flexible];

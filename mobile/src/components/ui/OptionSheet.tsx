@@ -82,7 +82,7 @@ export function OptionSheet<Value extends OptionValue>({
             title={item.label}
             subtitle={item.description}
             chevron={false}
-            accessory={item.value === value && <Icon icon={Check} color="accent" />}
+            indicator={item.value === value && <Icon icon={Check} color="accent" />}
             onPress={() => {
               onChange(item.value);
               onClose();

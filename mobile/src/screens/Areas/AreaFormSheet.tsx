@@ -3,7 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Controller, useWatch } from 'react-hook-form';
 import { areasApi } from '../../api/areasApi';
 import { GatewayAddressField } from '../../components/devices/GatewayAddressField';
-import { ChipGroup, Field, FormSheet, FormTextField, QueryView } from '../../components/ui';
+import { FormChipField, FormSheet, FormTextField, QueryView } from '../../components/ui';
 import { DefaultGrantsField } from '../../components/property/DefaultGrantsField';
 import { useTranslation } from '../../context/LanguageContext';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
@@ -67,17 +67,16 @@ export function AreaFormSheet({ area, onDeleted, onClose }: AreaFormSheetProps) 
       <QueryView query={roomTypes}>
         {(allRoomTypes) => (
           <>
-            <Field label={t('staff.areas.kind')}>
-              <ChipGroup
-                label={t('staff.areas.kind')}
-                options={AREA_KINDS.map((value) => ({
-                  value,
-                  label: t(`staff.areas.kinds.${value}`),
-                }))}
-                value={kind}
-                onChange={(nextKind) => changeKind(nextKind, allRoomTypes)}
-              />
-            </Field>
+            <FormChipField
+              control={control}
+              name="kind"
+              label={t('staff.areas.kind')}
+              options={AREA_KINDS.map((value) => ({
+                value,
+                label: t(`staff.areas.kinds.${value}`),
+              }))}
+              onSelect={(nextKind) => changeKind(nextKind, allRoomTypes)}
+            />
             <FormTextField control={control} name="name" label={t('staff.name')} />
             {kind === 'lift' && (
               <Controller

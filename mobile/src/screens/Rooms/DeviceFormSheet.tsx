@@ -7,7 +7,7 @@ import {
 import { useWatch } from 'react-hook-form';
 import { devicesApi } from '../../api/devicesApi';
 import { GatewayAddressField } from '../../components/devices/GatewayAddressField';
-import { ChipGroup, Field, FormSheet, FormTextField } from '../../components/ui';
+import { FormChipField, FormSheet, FormTextField } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useZodForm } from '../../hooks/useZodForm';
@@ -62,14 +62,13 @@ export function DeviceFormSheet({ roomId, device, onClose }: DeviceFormSheetProp
       }
       onClose={onClose}
     >
-      <Field label={t('staff.devices.type')}>
-        <ChipGroup
-          label={t('staff.devices.type')}
-          options={ROOM_DEVICE_TYPES.map((value) => ({ value, label: getTypeLabel(value) }))}
-          value={type}
-          onChange={changeType}
-        />
-      </Field>
+      <FormChipField
+        control={control}
+        name="type"
+        label={t('staff.devices.type')}
+        options={ROOM_DEVICE_TYPES.map((value) => ({ value, label: getTypeLabel(value) }))}
+        onSelect={changeType}
+      />
       <FormTextField
         control={control}
         name="name"

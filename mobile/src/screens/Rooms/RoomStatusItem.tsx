@@ -24,15 +24,13 @@ export function RoomStatusItem({ room }: { room: Room }) {
     mutationFn: (status: RoomStatus) => saveRecord(roomsApi.updateRoom(room.id, { status })),
   });
   const { stay } = room;
-  const badge = <RoomStatusBadge status={room.status} />;
 
   if (stay) {
     return (
       <ListItem
         icon={UserRound}
         title={stay.surname}
-        subtitle={t('access.until', { time: formatDate(stay.ends_on) })}
-        accessory={badge}
+        subtitle={`${t('staff.rooms.statuses.occupied')} · ${t('access.until', { time: formatDate(stay.ends_on) })}`}
         onPress={() => navigation.navigate('StayDetail', { stayId: stay.id })}
       />
     );
@@ -42,7 +40,7 @@ export function RoomStatusItem({ room }: { room: Room }) {
       <ListItem
         icon={Sparkles}
         title={t('staff.rooms.status')}
-        accessory={statusUpdate.isPending ? <Spinner /> : badge}
+        accessory={statusUpdate.isPending ? <Spinner /> : <RoomStatusBadge status={room.status} />}
         aria-busy={statusUpdate.isPending}
         disabled={statusUpdate.isPending}
         onPress={statusSheet.open}

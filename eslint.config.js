@@ -35,6 +35,18 @@ function restrictImports(pattern, directories) {
   };
 }
 
+/** Node and Chromium have these, so no test fails on them. Checked against Hermes 250829098.0.17. */
+const PROPERTIES_MISSING_IN_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  {
+    object: 'Intl',
+    allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat', 'getCanonicalLocales'],
+  },
+].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
+
 const ENTRY_LAYERS = ['routes', 'middleware', 'realtime', 'jobs'];
 
 export default defineConfig(
@@ -87,6 +99,11 @@ export default defineConfig(
       // Vitest and Playwright read a fixture's dependencies from its destructuring pattern.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
+  },
+  {
+    files: ['{mobile,contracts}/src/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: { 'no-restricted-properties': ['error', ...PROPERTIES_MISSING_IN_HERMES] },
   },
   restrictImports('contracts/**', ['backend', 'mobile']),
   restrictImports('mobile/**', ['backend']),

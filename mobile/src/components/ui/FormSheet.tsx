@@ -1,6 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Keyboard } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { useSubmission } from '../../hooks/useSubmission';
 import { Button } from './Button';
@@ -38,16 +37,11 @@ export function FormSheet<Values extends FieldValues, Output>({
   // An invalid field may be scrolled out of view.
   const hasFieldErrors = Object.keys(errors).length > 0;
 
-  function openPrompt(nextPrompt: typeof prompt) {
-    Keyboard.dismiss();
-    setPrompt(nextPrompt);
-  }
-
   return (
     <>
       <Sheet
         title={title}
-        onClose={isDirty ? () => openPrompt('discard') : onClose}
+        onClose={isDirty ? () => setPrompt('discard') : onClose}
         footer={
           <>
             <Notice
@@ -66,7 +60,7 @@ export function FormSheet<Values extends FieldValues, Output>({
                 color="danger"
                 compact
                 disabled={isPending}
-                onPress={() => openPrompt('delete')}
+                onPress={() => setPrompt('delete')}
               />
             )}
           </>

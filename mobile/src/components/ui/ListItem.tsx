@@ -8,7 +8,7 @@ import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-/** From this font scale on, trailing content moves below the text. */
+/** From this font scale on, trailing content moves below the text and the icon is omitted. */
 export const STACKED_FONT_SCALE = 1.4;
 /** In a narrower window the text takes the space of the decorative icon. */
 const MIN_ICON_WINDOW_WIDTH = 350;
@@ -70,7 +70,9 @@ export function ListItem({
   const content = (
     <>
       {leading ??
-        (icon && width >= MIN_ICON_WINDOW_WIDTH && <IconBadge icon={icon} color={iconColor} />)}
+        (icon && !isStacked && width >= MIN_ICON_WINDOW_WIDTH && (
+          <IconBadge icon={icon} color={iconColor} />
+        ))}
       <View style={styles.texts}>
         <Text color={titleColor}>{title}</Text>
         {subtitle ? (

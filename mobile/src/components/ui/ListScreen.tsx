@@ -80,6 +80,8 @@ export function ListScreen<Item extends { id: string }>({
           renderItem={renderRow}
           initialNumToRender={14}
           windowSize={9}
+          // Android detaches a clipped header or row, which closes its sheet and blurs its input.
+          removeClippedSubviews={false}
           onEndReached={canPrefetch ? fetchNextPage : undefined}
           ListHeaderComponent={
             <View style={styles.header}>

@@ -1,5 +1,5 @@
-import { useEffect, useState, type PropsWithChildren } from 'react';
-import { Modal, Platform } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import { Keyboard, Modal, Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 
 /** The `setIsCovered` function of each mounted Overlay, from bottom to top. */
@@ -19,6 +19,11 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
   const [isStacked] = useState(() => overlayStack.length > 0);
   const [isCovered, setIsCovered] = useState(false);
 
+  // KeyboardAvoidingView ignores a keyboard that opened before it mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   useEffect(() => {
     overlayStack.at(-1)?.(true);
     overlayStack.push(setIsCovered);
@@ -36,6 +41,8 @@ export function Overlay({ label, onRequestClose, children }: OverlayProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // The default is portrait only, and an iPad rotates.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       // iOS and Android hide a covered Modal from screen readers themselves.
       aria-hidden={Platform.OS === 'web' && isCovered}

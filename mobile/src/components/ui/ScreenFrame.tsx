@@ -73,6 +73,8 @@ export function ScreenFrame({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the footer's bottom inset.
+      keyboardVerticalOffset={footer ? -bottomInset : 0}
       style={[
         styles.fill,
         {

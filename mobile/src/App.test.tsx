@@ -1,13 +1,17 @@
 import { render, screen } from '@testing-library/react-native';
+import { reloadAppAsync } from 'expo';
+import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { ErrorResponse, failWithNetworkError } from '../test/FakeApi';
 import { advanceTime, createFakeBackend } from '../test/fakeBackend';
-import { guestUser, staffUser } from '../test/records';
+import { createGuestStay, guestUser, staffUser } from '../test/records';
 import { createServices, enterText, pressControl } from '../test/render';
 import { App } from './App';
 import type { Services } from './context/ServicesContext';
 
 jest.mock('expo-localization', () => ({ useLocales: jest.fn() }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), reloadAppAsync: jest.fn() }));
+jest.mock('expo-font', () => ({ useFonts: jest.fn() }));
 jest.useFakeTimers();
 
 const VALID_CODE = '004271';
@@ -43,7 +47,10 @@ const querySelectedTab = (name: string) =>
 const createRateLimit = (seconds: number) => () =>
   new ErrorResponse('rate_limited', { code: 'retry_after', seconds });
 
-beforeEach(() => setDeviceLanguages('en-US'));
+beforeEach(() => {
+  setDeviceLanguages('en-US');
+  jest.mocked(useFonts).mockReturnValue([true, null]);
+});
 
 describe('sign-in', () => {
   it.each([
@@ -125,6 +132,36 @@ describe('launch', () => {
   ])('opens a restored session with $records on $expectedTab', async ({ records, expectedTab }) => {
     await launchApp(await createFakeBackend(records));
     expect(querySelectedTab(expectedTab)).toBeOnTheScreen();
+  });
+
+  it.each([
+    { fontError: null, expectedLabel: 'Loading' },
+    { fontError: new Error('font unavailable'), expectedLabel: 'E-mail' },
+  ])(
+    'shows $expectedLabel without the font if fontError=$fontError',
+    async ({ fontError, expectedLabel }) => {
+      jest.mocked(useFonts).mockReturnValue([false, fontError]);
+      await createSignInApi();
+      await launchApp();
+      expect(screen.getByLabelText(expectedLabel)).toBeOnTheScreen();
+    },
+  );
+
+  it('reports a render error with its user and offers a restart', async () => {
+    const consoleError = jest.spyOn(console, 'error').mockImplementation();
+    const crashReporter = { setUser: jest.fn(), reportError: jest.fn() };
+    const { tokenStore } = await createFakeBackend({
+      stay: { ...createGuestStay(), room: null as any },
+    });
+    await launchApp({ tokenStore, crashReporter });
+    consoleError.mockRestore();
+    expect(crashReporter.setUser).toHaveBeenLastCalledWith(guestUser);
+    expect(crashReporter.reportError).toHaveBeenCalledWith(
+      expect.any(TypeError),
+      expect.stringContaining('RoomScreen'),
+    );
+    await pressControl('Restart');
+    expect(reloadAppAsync).toHaveBeenCalledTimes(1);
   });
 
   it('uses the first supported device language while signed out', async () => {

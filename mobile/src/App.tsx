@@ -1,11 +1,23 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
+import { useLayoutEffect } from 'react';
 import displayFont from '../assets/fonts/Outfit-Bold.ttf';
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { AppProviders } from './context/AppProviders';
-import type { Services } from './context/ServicesContext';
+import { useAuth } from './context/AuthContext';
+import { useServices, type Services } from './context/ServicesContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { LaunchScreen } from './screens/Launch/LaunchScreen';
+import { RestartScreen } from './screens/Launch/RestartScreen';
 import { DISPLAY_FONT_FAMILY } from './theme';
+
+/** Precedes ErrorBoundary, so that its layout effect runs before a report of the same commit. */
+function CrashReportUser() {
+  const { crashReporter } = useServices();
+  const { user } = useAuth();
+  useLayoutEffect(() => crashReporter?.setUser(user), [crashReporter, user]);
+  return null;
+}
 
 export function App({ services }: { services: Services }) {
   // After a font error the app starts with the system face.
@@ -13,7 +25,10 @@ export function App({ services }: { services: Services }) {
   return (
     <AppProviders services={services}>
       <StatusBar style="auto" />
-      {isFontLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+      <CrashReportUser />
+      <ErrorBoundary fallback={<RestartScreen />} crashReporter={services.crashReporter}>
+        {isFontLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+      </ErrorBoundary>
     </AppProviders>
   );
 }

@@ -1,4 +1,4 @@
-import type { LocalDate } from '@stayfob/contracts';
+import type { LocalDate, User } from '@stayfob/contracts';
 import { createContext, type ComponentType, type PropsWithChildren } from 'react';
 import type { TokenStore } from '../api/TokenStore';
 import { useRequiredContext } from './useRequiredContext';
@@ -19,6 +19,11 @@ export interface QrScannerProps {
   onScan: (text: string) => void;
 }
 
+export interface CrashReporter {
+  setUser(user: Pick<User, 'id' | 'role'> | null): void;
+  reportError(error: unknown, componentStack?: string | null): void;
+}
+
 /** What an entry point passes to the app because it differs by platform. */
 export interface Services {
   apiUrl: string;
@@ -26,6 +31,7 @@ export interface Services {
   DateTimeInput: ComponentType<DateTimeInputProps>;
   /** Without it, a booking code is typed or pasted. */
   QrScanner?: ComponentType<QrScannerProps>;
+  crashReporter?: CrashReporter;
 }
 
 const ServicesContext = createContext<Services | null>(null);

@@ -18,6 +18,7 @@ export default defineConfig({
           globalSetup: 'test/api/globalSetup.ts',
         },
       },
+      { extends: true, test: { name: 'bundles', include: ['test/bundles/*.test.ts'] } },
     ],
     coverage: {
       include: ['backend/src/policies/*.ts'],

@@ -6,6 +6,7 @@ await build({
   entryPoints: ['src/index.ts', 'src/cli.ts'],
   outdir: 'dist',
   bundle: true,
+  sourcemap: true,
   platform: 'node',
   format: 'esm',
   target: 'node20',

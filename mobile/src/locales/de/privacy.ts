@@ -7,7 +7,7 @@ export const privacy: Translations['privacy'] = {
     title: 'Ihr Konto',
     description:
       'Ihre E-Mail-Adresse, Ihre Sprache, das Erstellungsdatum und, falls angegeben, Ihr Name. Bei Personal auch das Hotel.',
-    note: 'Name und Adresse bleiben gespeichert, bis Sie das Konto löschen. Personal kann das tun, sobald es dem Hotel nicht mehr zugeordnet ist.',
+    note: 'Name und E-Mail-Adresse bleiben gespeichert, bis Sie das Konto löschen. Personal kann das tun, sobald es dem Hotel nicht mehr zugeordnet ist.',
   },
   stays: {
     title: 'Ihre Aufenthalte',

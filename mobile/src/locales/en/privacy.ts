@@ -5,7 +5,7 @@ export const privacy = {
     title: 'Your account',
     description:
       'Your e-mail address, your language, when the account was created and, if you add it, your name. For staff, also the hotel.',
-    note: 'Your name and address are kept until you delete the account. Staff can do so once they are removed from the hotel.',
+    note: 'Your name and e-mail address are kept until you delete the account. Staff can do so once they are removed from the hotel.',
   },
   stays: {
     title: 'Your stays',

@@ -7,7 +7,7 @@ export const privacy: Translations['privacy'] = {
     title: 'Votre compte',
     description:
       'Votre adresse e-mail, votre langue, la date de création du compte et, si vous l’indiquez, votre nom. Pour le personnel, l’hôtel également.',
-    note: 'Votre nom et votre adresse sont conservés jusqu’à la suppression du compte. Le personnel peut le supprimer une fois retiré de l’hôtel.',
+    note: 'Votre nom et votre adresse e-mail sont conservés jusqu’à la suppression du compte. Le personnel peut le supprimer une fois retiré de l’hôtel.',
   },
   stays: {
     title: 'Vos séjours',

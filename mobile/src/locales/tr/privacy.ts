@@ -7,7 +7,7 @@ export const privacy: Translations['privacy'] = {
     title: 'Hesabınız',
     description:
       'E-posta adresiniz, diliniz, hesabın açıldığı tarih ve eklediyseniz adınız. Personel için ayrıca çalıştığı otel.',
-    note: 'Adınız ve adresiniz, hesabı silene kadar saklanır. Personel, otelle bağlantısı kaldırıldıktan sonra hesabını silebilir.',
+    note: 'Adınız ve e-posta adresiniz, hesabı silene kadar saklanır. Personel, otelle bağlantısı kaldırıldıktan sonra hesabını silebilir.',
   },
   stays: {
     title: 'Konaklamalarınız',

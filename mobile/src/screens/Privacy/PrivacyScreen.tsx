@@ -39,7 +39,7 @@ export function PrivacyScreen() {
           <Card variant="content">
             <Text>{t(`privacy.${topic}.description`, DURATIONS)}</Text>
             <Separator />
-            <Text variant="secondaryStrong" color="accent">
+            <Text variant="secondaryStrong" color="secondaryText">
               {t(`privacy.${topic}.note`, DURATIONS)}
             </Text>
           </Card>

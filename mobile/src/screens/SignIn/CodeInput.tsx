@@ -38,7 +38,7 @@ export function CodeInput({ value, onChange, invalid }: CodeInputProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <View>
+    <View style={styles.container}>
       <View aria-hidden style={styles.boxes}>
         {Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, index) => (
           <DigitBox
@@ -67,6 +67,7 @@ export function CodeInput({ value, onChange, invalid }: CodeInputProps) {
 }
 
 const styles = StyleSheet.create({
+  container: { maxWidth: 400 },
   boxes: { flexDirection: 'row', gap: spacing.xs },
   box: { flex: 1, justifyContent: 'center', minHeight: 58, paddingHorizontal: 0 },
   // iOS delivers no touches to a view with an opacity of 0.01 or less.

@@ -12,12 +12,14 @@ export function WordmarkCard() {
   return (
     <View style={styles.card}>
       <View style={styles.logo}>
-        <Logo size="68%" />
+        <Logo size="66%" />
       </View>
       <Text variant="display" color="keyCardText" allowFontScaling={false} style={styles.wordmark}>
         Stayfob
       </Text>
-      <Text color="keyCardSecondaryText">{t('auth.tagline')}</Text>
+      <Text color="keyCardSecondaryText" maxFontSizeMultiplier={1.3}>
+        {t('auth.tagline')}
+      </Text>
     </View>
   );
 }
@@ -32,6 +34,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.keyCard,
     backgroundColor: colors.keyCard,
   },
-  logo: { position: 'absolute', inset: spacing.xs, alignItems: 'flex-end' },
+  logo: { position: 'absolute', inset: spacing.xxs, alignItems: 'flex-end' },
   wordmark: { fontSize: 40, lineHeight: 50 },
 }));

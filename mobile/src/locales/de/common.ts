@@ -1,16 +1,13 @@
 import type { Translations } from '../types';
 
 export const common: Translations['common'] = {
-  add: 'Hinzufügen',
   all: 'Alle',
   back: 'Zurück',
   cancel: 'Abbrechen',
   choose: 'Auswählen',
   clear: 'Leeren',
   close: 'Schließen',
-  delete: 'Löschen',
   done: 'Fertig',
-  edit: 'Bearbeiten',
   retry: 'Erneut versuchen',
   save: 'Speichern',
   search: 'Suchen',

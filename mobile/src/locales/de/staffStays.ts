@@ -9,8 +9,6 @@ export const staffStays: Translations['staffStays'] = {
     checked_out: 'Ausgecheckt',
     cancelled: 'Storniert',
   },
-  nights: { one: '%{count} Nacht', other: '%{count} Nächte' },
-  guests: { one: '%{count} Gast', other: '%{count} Gäste' },
   list: {
     search: 'Aufenthalte durchsuchen',
     searchPlaceholder: 'Gast, Code, Zimmer',

@@ -7,8 +7,6 @@ export const staffStays = {
     checked_out: 'Checked out',
     cancelled: 'Cancelled',
   },
-  nights: { one: '%{count} night', other: '%{count} nights' },
-  guests: { one: '%{count} guest', other: '%{count} guests' },
   list: {
     search: 'Search stays',
     searchPlaceholder: 'Name, e-mail, code or room',

@@ -1,16 +1,13 @@
 import type { Translations } from '../types';
 
 export const common: Translations['common'] = {
-  add: 'Añadir',
   all: 'Todo',
   back: 'Atrás',
   cancel: 'Cancelar',
   choose: 'Elegir',
   clear: 'Borrar',
   close: 'Cerrar',
-  delete: 'Eliminar',
   done: 'Listo',
-  edit: 'Editar',
   retry: 'Reintentar',
   save: 'Guardar',
   search: 'Buscar',

@@ -9,8 +9,6 @@ export const staffStays: Translations['staffStays'] = {
     checked_out: 'Finalizada',
     cancelled: 'Cancelada',
   },
-  nights: { one: '%{count} noche', other: '%{count} noches' },
-  guests: { one: '%{count} huésped', other: '%{count} huéspedes' },
   list: {
     search: 'Buscar estancias',
     searchPlaceholder: 'Nombre, código, hab.',

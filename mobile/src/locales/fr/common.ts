@@ -1,16 +1,13 @@
 import type { Translations } from '../types';
 
 export const common: Translations['common'] = {
-  add: 'Ajouter',
   all: 'Tout',
   back: 'Retour',
   cancel: 'Annuler',
   choose: 'Choisir',
   clear: 'Effacer',
   close: 'Fermer',
-  delete: 'Supprimer',
   done: 'OK',
-  edit: 'Modifier',
   retry: 'Réessayer',
   save: 'Enregistrer',
   search: 'Rechercher',

@@ -9,8 +9,6 @@ export const staffStays: Translations['staffStays'] = {
     checked_out: 'Terminé',
     cancelled: 'Annulé',
   },
-  nights: { one: '%{count} nuit', other: '%{count} nuits' },
-  guests: { one: '%{count} personne', other: '%{count} personnes' },
   list: {
     search: 'Rechercher un séjour',
     searchPlaceholder: 'Client, code, chambre',

@@ -1,16 +1,13 @@
 import type { Translations } from '../types';
 
 export const common: Translations['common'] = {
-  add: 'Ekle',
   all: 'Tümü',
   back: 'Geri',
   cancel: 'Vazgeç',
   choose: 'Seçin',
   clear: 'Temizle',
   close: 'Kapat',
-  delete: 'Sil',
   done: 'Bitti',
-  edit: 'Düzenle',
   retry: 'Yeniden dene',
   save: 'Kaydet',
   search: 'Ara',

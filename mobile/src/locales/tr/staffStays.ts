@@ -9,8 +9,6 @@ export const staffStays: Translations['staffStays'] = {
     checked_out: 'Çıkış yaptı',
     cancelled: 'İptal edildi',
   },
-  nights: { one: '%{count} gece', other: '%{count} gece' },
-  guests: { one: '%{count} misafir', other: '%{count} misafir' },
   list: {
     search: 'Konaklama ara',
     searchPlaceholder: 'Misafir, kod veya oda',

@@ -25,7 +25,7 @@ export function StaySummary({ stay, timeZone, onAction }: StaySummaryProps) {
   const { formatDateRange, formatDateTime } = useDateFormatter(timeZone);
   const navigation = useStackNavigation();
   const roomId = stay.room_id;
-  const nights = t('staffStays.nights', { count: countDays(stay.starts_on, stay.ends_on) });
+  const nights = t('stay.nightCount', { count: countDays(stay.starts_on, stay.ends_on) });
   const noRoomText = t(
     stay.status === 'booked' ? 'staffStays.detail.roomAtCheckIn' : 'staffStays.detail.noRoom',
   );
@@ -36,7 +36,7 @@ export function StaySummary({ stay, timeZone, onAction }: StaySummaryProps) {
         <ListItem
           icon={CalendarDays}
           title={formatDateRange(stay.starts_on, stay.ends_on)}
-          subtitle={`${nights} · ${t('staffStays.guests', { count: stay.guests })}`}
+          subtitle={`${nights} · ${t('stay.guestCount', { count: stay.guests })}`}
         />
         <ListItem
           icon={BedDouble}

@@ -43,7 +43,7 @@ export function StayDateFields({ hotel }: { hotel: Hotel }) {
         hint={
           isValidRange
             ? t('staffStays.form.endsOnHint', {
-                nights: t('staffStays.nights', { count: countDays(startsOn, endsOn) }),
+                nights: t('stay.nightCount', { count: countDays(startsOn, endsOn) }),
                 time: hotel.checkout_time,
               })
             : undefined

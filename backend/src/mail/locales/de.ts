@@ -12,7 +12,7 @@ export const de: MailTexts = {
   booking: {
     formatSubject: (hotel) => `Ihre Buchung: ${hotel}`,
     instruction:
-      'Melden Sie sich zum Einchecken mit dieser E-Mail-Adresse in der Stayfob-App an. Tippen oder scannen Sie dann diesen Buchungscode und geben Sie Ihren Nachnamen ein.',
+      'Melden Sie sich zum Einchecken mit dieser E-Mail-Adresse in der Stayfob-App an. Scannen Sie diesen Buchungscode oder tippen Sie ihn ein. Geben Sie dann Ihren Nachnamen an.',
     qrCodeLabel: 'Ihr Buchungscode als QR-Code',
     formatArrival: (time) => `Check-in ab: ${time}`,
     formatDeparture: (time) => `Check-out bis: ${time}`,

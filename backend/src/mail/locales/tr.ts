@@ -3,7 +3,7 @@ import type { MailTexts } from './en';
 export const tr: MailTexts = {
   languageTag: 'tr',
   signIn: {
-    subject: 'Stayfob giriş kodunuz',
+    subject: 'Stayfob oturum açma kodunuz',
     formatInstruction: (minutes) =>
       `Bu kodu uygulamaya girin. Kod tek kullanımlıktır ve ${minutes} dakika geçerlidir.`,
     warning:
@@ -12,7 +12,7 @@ export const tr: MailTexts = {
   booking: {
     formatSubject: (hotel) => `${hotel} rezervasyonunuz`,
     instruction:
-      'Check-in yapmak için Stayfob uygulamasında bu e-posta adresiyle oturum açın. Ardından bu rezervasyon kodunu yazın veya tarayın ve soyadınızı girin.',
+      'Otele giriş yapmak için Stayfob uygulamasında bu e-posta adresiyle oturum açın. Ardından bu rezervasyon kodunu yazın veya tarayın ve soyadınızı girin.',
     qrCodeLabel: 'QR kodu olarak rezervasyon kodunuz',
     formatArrival: (time) => `En erken giriş: ${time}`,
     formatDeparture: (time) => `En geç çıkış: ${time}`,

@@ -47,7 +47,7 @@ export const access: Translations['access'] = {
   },
   rateLimited: {
     title: 'In %{seconds}\u00a0s erneut versuchen',
-    hint: 'Der letzte Versuch ist zu kurz her',
+    hint: 'Das war zu kurz nach dem letzten Versuch',
   },
   failure: {
     door: {
@@ -72,7 +72,7 @@ export const access: Translations['access'] = {
       jammed: 'Das Schloss klemmt. Ziehen Sie die Tür heran und versuchen Sie es erneut',
       low_battery: 'Die Batterie im Schloss ist schwach. Das Hotel muss sie wechseln',
       deadbolt_engaged:
-        'Sie ist von innen verriegelt. Klopfen Sie oder bitten Sie das Hotel um Hilfe',
+        'Die Tür ist von innen verriegelt. Klopfen Sie oder bitten Sie das Hotel um Hilfe',
       unreachable: 'Das Hotelsystem erreicht das Schloss nicht. Versuchen Sie es gleich erneut',
       other:
         'Es wurde eine Störung gemeldet. Versuchen Sie es erneut oder bitten Sie das Hotel um Hilfe',
@@ -91,7 +91,7 @@ export const access: Translations['access'] = {
     openUntil: 'Offen bis %{time}',
     alwaysOpen: 'Immer offen',
     opensToday: 'Öffnet um %{time}',
-    opensTomorrow: 'Öffnet morgen %{time}',
+    opensTomorrow: 'Öffnet morgen um %{time}',
     opensLater: 'Öffnet %{time}',
     closed: 'Geschlossen',
     allDay: 'Ganztägig',

@@ -34,15 +34,16 @@ export const accessLog: Translations['accessLog'] = {
     acked: 'Geöffnet',
     failed: 'Nicht geöffnet',
     timeout: 'Tür hat nicht geantwortet',
-    lateSuccess: 'Keine Antwort in der Frist; die Tür meldete die Öffnung %{delay} zu spät',
-    lateFailure: 'Keine Antwort in der Frist; die Tür meldete %{delay} zu spät, dass sie zu blieb',
+    lateSuccess: 'Keine rechtzeitige Antwort; die Tür meldete die Öffnung %{delay} zu spät',
+    lateFailure:
+      'Keine rechtzeitige Antwort; die Tür meldete %{delay} zu spät, dass sie geschlossen blieb',
   },
   lift: {
     acked: 'Freigegeben',
     failed: 'Nicht freigegeben',
     timeout: 'Aufzug hat nicht geantwortet',
-    lateSuccess: 'Keine Antwort in der Frist; der Aufzug meldete die Freigabe %{delay} zu spät',
-    lateFailure: 'Keine Antwort in der Frist; der Aufzug meldete %{delay} zu spät eine Störung',
+    lateSuccess: 'Keine rechtzeitige Antwort; der Aufzug meldete die Freigabe %{delay} zu spät',
+    lateFailure: 'Keine rechtzeitige Antwort; der Aufzug meldete %{delay} zu spät eine Störung',
   },
   causes: {
     jammed: 'Nicht geöffnet: Schloss klemmt',
@@ -61,13 +62,13 @@ export const accessLog: Translations['accessLog'] = {
       no_stay: 'Abgelehnt: nicht eingecheckt',
       expired: 'Abgelehnt: Aufenthalt beendet',
       not_granted: 'Abgelehnt: keine Berechtigung',
-      outside_hours: 'Abgelehnt: außerhalb der Öffnungszeit',
+      outside_hours: 'Abgelehnt: außerhalb der Öffnungszeiten',
     },
   },
   details: {
     person: 'Wer',
     time: 'Wann',
     deviceMessage: 'Meldung des Geräts',
-    filterByPerson: 'Einträge dieser Person zeigen',
+    filterByPerson: 'Einträge dieser Person anzeigen',
   },
 };

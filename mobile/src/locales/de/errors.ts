@@ -10,13 +10,13 @@ export const errors: Translations['errors'] = {
   reasons: {
     network: 'Keine Verbindung. Prüfen Sie WLAN oder mobile Daten und versuchen Sie es erneut.',
     invalid_request:
-      'Einige Angaben wurden nicht angenommen. Prüfen Sie sie und versuchen Sie es erneut.',
+      'Einige Angaben wurden nicht angenommen. Prüfen Sie diese und versuchen Sie es erneut.',
     unauthenticated: 'Sie wurden abgemeldet. Melden Sie sich erneut an.',
     invalid_code:
       'Der Code ist falsch oder abgelaufen. Verwenden Sie den neuesten Code oder fordern Sie einen neuen an.',
     no_stay: 'Sie haben hier keinen aktiven Aufenthalt. Checken Sie unter „Aufenthalt“ ein.',
     expired: 'Dieser Aufenthalt ist beendet. Wenden Sie sich zum Verlängern an das Hotel.',
-    not_granted: 'Ihr Schlüssel gilt hier nicht. Das Hotel kann den Zugang freischalten.',
+    not_granted: 'Ihr Schlüssel gilt hier nicht. Das Hotel kann den Zugang freigeben.',
     outside_hours: 'Zurzeit geschlossen. Kommen Sie während der Öffnungszeiten wieder.',
     forbidden: 'Mit Ihrem Konto ist das nicht möglich. Melden Sie sich mit einem anderen an.',
     not_found:

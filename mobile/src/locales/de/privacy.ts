@@ -18,13 +18,13 @@ export const privacy: Translations['privacy'] = {
   access: {
     title: 'Türen und Steuerung',
     description:
-      'Wenn Sie eine Tür öffnen, eine Etage wählen oder Licht, Klimaanlage oder Vorhang bedienen: Ihr Konto, die Uhrzeit und das Ergebnis. Auch verweigerte Zugriffe werden erfasst.',
+      'Wenn Sie eine Tür öffnen, eine Etage wählen oder Licht, Klimaanlage oder Vorhang bedienen: Ihr Konto, die Uhrzeit und das Ergebnis. Auch abgelehnte Versuche werden erfasst.',
     note: 'Wird nach %{accessLogDays} Tagen gelöscht.',
   },
   visibility: {
     title: 'Wer es sieht',
     description:
-      'Das Personal sieht Ihre Aufenthalte im eigenen Hotel und Ihre Nutzung von Türen und Steuerung, mit Name und E-Mail-Adresse. Wer in Ihrem Konto angemeldet ist, sieht den aktuellen Aufenthalt samt Zugangsverlauf. Wer Stayfob für das Hotel betreibt, verwaltet die Datenbank; dessen Mail-Anbieter stellt Ihre E-Mails zu.',
+      'Das Personal sieht Ihre Aufenthalte im eigenen Hotel und Ihre Nutzung von Türen und Steuerung, mit Name und E-Mail-Adresse. Wer in Ihrem Konto angemeldet ist, sieht den aktuellen Aufenthalt samt Zugangsverlauf. Wer Stayfob für das Hotel betreibt, verwaltet die Datenbank; dessen E-Mail-Anbieter stellt Ihre E-Mails zu.',
     note: 'Andere Gäste und andere Hotels sehen nichts davon.',
   },
   signIn: {

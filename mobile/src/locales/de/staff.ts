@@ -51,7 +51,7 @@ export const staff: Translations['staff'] = {
     title: 'Befehlsfehler',
     emptyTitle: 'Keine Befehlsfehler',
     emptyMessage:
-      'In der letzten Stunde hat kein Gerät einen Fehler gemeldet oder einen Befehl verpasst.',
+      'In der letzten Stunde hat kein Gerät eine Störung gemeldet oder einen Befehl verpasst.',
     actions: {
       unlock: 'Entriegeln',
       enable_floor: 'Etage %{floor}',
@@ -61,11 +61,11 @@ export const staff: Translations['staff'] = {
     causes: {
       timeout: 'Keine Antwort',
       late: 'Antwort kam zu spät',
-      jammed: 'Blockiert',
+      jammed: 'Klemmt',
       low_battery: 'Batterie schwach',
       deadbolt_engaged: 'Von innen verriegelt',
       unreachable: 'Nicht erreichbar',
-      other: 'Fehler gemeldet',
+      other: 'Störung gemeldet',
       message: 'Meldung: „%{message}“',
     },
   },
@@ -104,7 +104,7 @@ export const staff: Translations['staff'] = {
     delete: 'Zimmer löschen',
     deleteTitle: 'Zimmer %{room} löschen?',
     deleteMessage:
-      'Seine Geräte werden ebenfalls gelöscht. Die Einträge im Protokoll bleiben erhalten.',
+      'Seine Geräte werden ebenfalls gelöscht. Die Einträge im Zugangsprotokoll bleiben erhalten.',
     search: 'Zimmer, Typ, Gast',
     occupancy: 'Belegung',
     number: 'Zimmernummer',
@@ -132,7 +132,7 @@ export const staff: Translations['staff'] = {
     delete: 'Gerät löschen',
     deleteMessage: 'Gäste können es dann nicht mehr mit dem Handy steuern.',
     deleteLockMessage:
-      'Gäste können diese Tür dann nicht mehr mit dem Handy öffnen, auch während eines Aufenthalts.',
+      'Gäste können diese Tür dann nicht mehr mit dem Handy öffnen, auch nicht während eines Aufenthalts.',
     type: 'Typ',
     types: {
       door_lock: 'Türschloss',
@@ -174,7 +174,7 @@ export const staff: Translations['staff'] = {
     edit: 'Bereich bearbeiten',
     delete: 'Bereich löschen',
     deleteMessage:
-      'Alle Gäste verlieren sofort den Zugang, und das Gerät wird gelöscht. Die Einträge im Protokoll bleiben erhalten.',
+      'Alle Gäste verlieren sofort den Zugang, und das Gerät wird gelöscht. Die Einträge im Zugangsprotokoll bleiben erhalten.',
     kind: 'Art',
     kinds: {
       gym: 'Fitnessraum',
@@ -203,7 +203,7 @@ export const staff: Translations['staff'] = {
   },
   floors: {
     label: 'Etagen',
-    hint: 'Etagen oder Spannen, etwa -1, 0, 2-40. Ihre eigene Etage erreichen Gäste immer.',
+    hint: 'Etagen oder Spannen, etwa -1, 0, 2-40. Die eigene Etage erreichen Gäste immer.',
     summary: {
       one: '%{count} Etage: %{floors}',
       other: '%{count} Etagen: %{floors}',

@@ -41,9 +41,9 @@ export const staffStays: Translations['staffStays'] = {
     surname: 'Nachname',
     surnameHint: 'Der Gast gibt ihn beim Check-in ein.',
     startsOn: 'Anreise',
-    startsOnHint: 'Ab %{time} Uhr, Ortszeit des Hotels',
+    startsOnHint: 'Ab %{time}, Ortszeit des Hotels',
     endsOn: 'Abreise',
-    endsOnHint: '%{nights}, bis %{time} Uhr',
+    endsOnHint: '%{nights}, bis %{time}',
     pastDates: 'Dieser Zeitraum ist vorbei. Der Schlüssel wird nichts öffnen.',
     roomType: 'Zimmertyp',
     fixedRoom: 'Festes Zimmer (optional)',
@@ -75,7 +75,7 @@ export const staffStays: Translations['staffStays'] = {
   extend: {
     title: 'Verlängern',
     extraNights: 'Weitere Nächte',
-    newCheckOut: 'Neue Abreise. Bis dahin gilt der Schlüssel.',
+    newCheckOut: 'Neuer Check-out. Bis dahin gilt der Schlüssel.',
     done: 'Aufenthalt verlängert bis %{time}',
   },
   move: {
@@ -109,7 +109,7 @@ export const staffStays: Translations['staffStays'] = {
     hint: 'Bei Verlust oder Diebstahl',
     title: 'Alle Handys abmelden?',
     message:
-      'Der Schlüssel wird sofort auf allen Handys gesperrt. Der Aufenthalt läuft weiter, und der Gast kann sich mit einem Code an %{email} wieder anmelden.',
+      'Der Schlüssel wird sofort auf allen Handys gesperrt. Der Aufenthalt läuft weiter, und der Gast kann sich wieder anmelden. Der Code dafür geht an %{email}.',
     done: 'Die Handys des Gastes sind abgemeldet',
   },
   grants: {
@@ -118,7 +118,7 @@ export const staffStays: Translations['staffStays'] = {
     checkedInHint: 'Änderungen gelten sofort auf dem Handy des Gastes.',
     included: 'Im Zimmertyp enthalten',
     added: 'Zusätzlich freigegeben',
-    excluded: 'Für diesen Aufenthalt aus',
+    excluded: 'Für diesen Aufenthalt gesperrt',
     notIncluded: 'Nicht enthalten',
     ownFloorOnly: 'Nur die Etage des Zimmers',
     saving: 'Wird gespeichert…',
@@ -142,7 +142,7 @@ export const staffStays: Translations['staffStays'] = {
     time: 'Uhrzeit',
     incomplete: 'Wählen Sie Datum und Uhrzeit.',
     skippedTime: 'Diese Uhrzeit entfällt durch die Zeitumstellung. Wählen Sie eine andere.',
-    resultTime: 'Stand: %{time} (Hotelzeit)',
+    resultTime: 'Stand: %{time}, Ortszeit des Hotels',
     opens: 'Öffnet',
     floors: { one: 'Fährt zu Etage %{floors}', other: 'Fährt zu den Etagen %{floors}' },
     denied: 'Kein Zugang: %{cause}',

@@ -48,7 +48,7 @@ export const stay: Translations['stay'] = {
     acceptTerms: 'Ich akzeptiere die Bedingungen',
     action: 'Einchecken',
     otherPhones:
-      'Beim Einchecken werden Ihre anderen Telefone abgemeldet. Um den Schlüssel zu teilen, melden Sie sich dort danach wieder an.',
+      'Beim Einchecken werden Ihre anderen Handys abgemeldet. Um den Schlüssel zu teilen, melden Sie sich dort danach wieder an.',
     needHelp: 'Brauchen Sie Hilfe?',
   },
   checkOut: {
@@ -57,7 +57,7 @@ export const stay: Translations['stay'] = {
     deadline: 'Check-out bis',
     submit: 'Jetzt auschecken',
     consequence:
-      'Mit dem Check-out endet der Zugang zu Türen und Aufzügen sofort auf allen Telefonen. Holen Sie vorher Ihre Sachen aus dem Zimmer.',
+      'Mit dem Check-out endet der Zugang zu Türen und Aufzügen sofort auf allen Handys. Holen Sie vorher Ihre Sachen aus dem Zimmer.',
     confirmTitle: 'Aus Zimmer %{room} auschecken?',
     confirmMessage:
       'Sie können die Tür danach nicht mehr öffnen. Das lässt sich nicht rückgängig machen.',

@@ -3,12 +3,12 @@ import type { Translations } from '../types';
 export const access: Translations['access'] = {
   roomNumber: 'Habitación %{room}',
   floor: 'Planta %{floor}',
-  until: 'Hasta %{time}',
+  until: 'Hasta el %{time}',
   noStay: {
     title: 'No hay ninguna estancia activa',
     Room: 'Su llave y los controles de la habitación aparecerán aquí tras el check-in.',
     Access: 'Los ascensores, el gimnasio y otras zonas aparecerán aquí tras el check-in.',
-    action: 'Ir a mi estancia',
+    action: 'Ir a «Estancia»',
   },
   help: {
     lockedOut: '¿No puede entrar?',
@@ -87,7 +87,7 @@ export const access: Translations['access'] = {
     emptyMessage: 'El hotel puede añadir zonas como el gimnasio o la piscina.',
   },
   hours: {
-    openUntil: 'Abierto hasta %{time}',
+    openUntil: 'Abierto, cierre: %{time}',
     alwaysOpen: 'Siempre abierto',
     opensToday: 'Abre a las %{time}',
     opensTomorrow: 'Abre mañana a las %{time}',
@@ -108,7 +108,7 @@ export const access: Translations['access'] = {
     ownFloorOnly: 'Por ahora, solo su planta',
     ownFloor: 'Su planta',
     pending: 'Activando la planta %{floor}…',
-    ready: 'La planta %{floor} está lista. Púlsela en el ascensor.',
+    ready: 'La planta %{floor} está activada. Púlsela en el ascensor.',
     notGranted: 'Su llave no incluye la planta %{floor}.',
   },
 };

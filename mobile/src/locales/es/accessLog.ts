@@ -36,7 +36,7 @@ export const accessLog: Translations['accessLog'] = {
     timeout: 'La puerta no respondió',
     lateSuccess: 'Sin respuesta a tiempo; la puerta confirmó la apertura con %{delay} de retraso',
     lateFailure:
-      'Sin respuesta a tiempo; la puerta notificó que no se abrió con %{delay} de retraso',
+      'Sin respuesta a tiempo; la puerta notificó con %{delay} de retraso que no se abrió',
   },
   lift: {
     acked: 'Activada',
@@ -50,7 +50,7 @@ export const accessLog: Translations['accessLog'] = {
     jammed: 'No se abrió: cerradura atascada',
     low_battery: 'No se abrió: batería baja',
     deadbolt_engaged: 'No se abrió: pestillo echado',
-    unreachable: 'No se abrió: cerradura sin conexión',
+    unreachable: 'No se abrió: cerradura sin comunicación',
   },
   denial: {
     guest: {

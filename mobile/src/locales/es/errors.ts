@@ -13,7 +13,7 @@ export const errors: Translations['errors'] = {
     unauthenticated: 'Se ha cerrado su sesión. Vuelva a iniciarla.',
     invalid_code: 'El código es incorrecto o ha caducado. Use el más reciente o pida uno nuevo.',
     no_stay: 'No tiene una estancia activa aquí. Haga el check-in en «Estancia».',
-    expired: 'Esta estancia ha terminado. Contacte con el hotel para ampliarla.',
+    expired: 'Esta estancia ha terminado. Contacte con el hotel para prolongarla.',
     not_granted: 'Su llave no incluye este acceso. Pida al hotel que lo añada.',
     outside_hours: 'Ahora está cerrado. Vuelva en el horario de apertura.',
     forbidden: 'Su cuenta no permite esta acción. Inicie sesión con otra.',
@@ -24,7 +24,7 @@ export const errors: Translations['errors'] = {
       'Este dispositivo no tiene conexión. Inténtelo más tarde o contacte con recepción.',
     deadline_exceeded:
       'La conexión era demasiado lenta y no se ha enviado nada. Inténtelo de nuevo.',
-    checkin_not_open: 'El check-in aún no está abierto. Vuelva a la hora de entrada.',
+    checkin_not_open: 'El check-in aún no está abierto. Vuelva a la hora del check-in.',
     room_not_ready:
       'Su habitación aún no está lista. Inténtelo en un rato o contacte con el hotel.',
     already_checked_in: 'Ya tiene una estancia en curso. Haga primero el check-out.',
@@ -40,7 +40,7 @@ export const errors: Translations['errors'] = {
   checkInOpens: 'El check-in abre el %{time}.',
   roomStatus: {
     occupied: 'La habitación %{room} está ocupada. Haga primero el check-out del huésped.',
-    needs_cleaning: 'La habitación %{room} necesita limpieza. Márquela como limpia o elija otra.',
+    needs_cleaning: 'La habitación %{room} está por limpiar. Márquela como limpia o elija otra.',
     out_of_service: 'La habitación %{room} está fuera de servicio. Elija otra.',
     vacant_clean: 'El estado de la habitación %{room} acaba de cambiar. Inténtelo de nuevo.',
   },

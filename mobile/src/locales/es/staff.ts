@@ -63,8 +63,8 @@ export const staff: Translations['staff'] = {
       late: 'Respondió demasiado tarde',
       jammed: 'Mecanismo atascado',
       low_battery: 'Batería baja',
-      deadbolt_engaged: 'Cerrojo echado por dentro',
-      unreachable: 'No accesible',
+      deadbolt_engaged: 'Pestillo echado por dentro',
+      unreachable: 'Sin comunicación',
       other: 'Ha notificado un fallo',
       message: 'Mensaje: «%{message}»',
     },
@@ -149,8 +149,8 @@ export const staff: Translations['staff'] = {
     addressHint: 'Exactamente como en la pasarela, mayúsculas incluidas.',
     locked: 'Bloqueada',
     unlocked: 'Desbloqueada',
-    floorEnabled: 'Planta %{floor} habilitada',
-    noFloorEnabled: 'Ninguna planta habilitada',
+    floorEnabled: 'Planta %{floor} activada',
+    noFloorEnabled: 'Ninguna planta activada',
     lastSeen: 'Última señal: %{time}',
     neverSeen: 'Nunca se ha conectado',
     emptyTitle: 'Aún no hay dispositivos',
@@ -167,7 +167,7 @@ export const staff: Translations['staff'] = {
       'Sin plantas definidas, los huéspedes solo llegan a la suya. Edite la zona para añadirlas.',
     occupiedWarning: 'Esta habitación está ocupada. El huésped notará los cambios.',
     occupiedMessage:
-      '%{surname} se aloja aquí y puede estar dentro. La puerta se abre al instante y queda registrado a su nombre.',
+      '%{surname} se aloja aquí y puede estar dentro. La puerta se abre al instante y la apertura se registra a nombre de usted.',
   },
   areas: {
     add: 'Nueva zona',
@@ -175,7 +175,7 @@ export const staff: Translations['staff'] = {
     delete: 'Eliminar zona',
     deleteMessage:
       'Todos los huéspedes pierden el acceso al instante y se elimina su dispositivo. Sus entradas siguen en el registro de accesos.',
-    kind: 'Clase',
+    kind: 'Tipo',
     kinds: {
       gym: 'Gimnasio',
       pool: 'Piscina',

@@ -76,7 +76,7 @@ export const staffStays: Translations['staffStays'] = {
   extend: {
     title: 'Prolongar',
     extraNights: 'Noches extra',
-    newCheckOut: 'Nueva salida. La llave funciona hasta entonces.',
+    newCheckOut: 'Nuevo check-out. La llave funciona hasta entonces.',
     done: 'Estancia prolongada hasta el %{time}',
   },
   move: {
@@ -85,7 +85,7 @@ export const staffStays: Translations['staffStays'] = {
     bookedMessage:
       'La habitación queda reservada para estas fechas. Debe estar limpia en el check-in.',
     checkedInMessage:
-      'La llave pasa al instante a la nueva habitación, y la %{room} queda pendiente de limpieza. La nueva debe estar libre y limpia.',
+      'La llave pasa al instante a la nueva habitación, y la %{room} pasa a «Por limpiar». La nueva debe estar libre y limpia.',
     newRoom: 'Nueva habitación',
     roomTypeHint: 'La estancia adopta el tipo de la habitación.',
     done: 'La estancia está ahora en la habitación %{room}',
@@ -102,21 +102,21 @@ export const staffStays: Translations['staffStays'] = {
     action: 'Forzar check-out',
     title: '¿Hacer ahora el check-out de %{surname}?',
     message:
-      'El acceso a puertas y ascensores termina al instante en todos los teléfonos, y la habitación %{room} queda pendiente de limpieza. No se puede deshacer.',
-    done: 'Check-out hecho. La habitación %{room} necesita limpieza.',
+      'El acceso a puertas y ascensores termina al instante en todos los móviles, y la habitación %{room} pasa a «Por limpiar». No se puede deshacer.',
+    done: 'Check-out hecho. La habitación %{room} queda por limpiar.',
   },
   signOut: {
-    action: 'Cerrar sesión en sus teléfonos',
+    action: 'Cerrar sesiones del huésped',
     hint: 'En caso de pérdida o robo',
-    title: '¿Cerrar sesión en todos los teléfonos?',
+    title: '¿Cerrar sesión en todos los móviles?',
     message:
-      'La llave deja de funcionar al instante en todos los teléfonos. La estancia continúa, y el huésped puede volver a entrar con un código enviado a %{email}.',
-    done: 'Sesión cerrada en los teléfonos del huésped',
+      'La llave deja de funcionar al instante en todos los móviles. La estancia continúa, y el huésped puede volver a iniciar sesión con un código enviado a %{email}.',
+    done: 'Sesión cerrada en los móviles del huésped',
   },
   grants: {
     title: 'Zonas y ascensores',
     bookedHint: 'Lo que el huésped recibirá en el check-in.',
-    checkedInHint: 'Los cambios llegan al instante a su teléfono.',
+    checkedInHint: 'Los cambios llegan al instante al móvil del huésped.',
     included: 'Incluido con la habitación',
     added: 'Añadido a esta estancia',
     excluded: 'Desactivado en esta estancia',
@@ -149,8 +149,8 @@ export const staffStays: Translations['staffStays'] = {
     denied: 'Sin acceso: %{cause}',
     ownFloorOnly: 'Solo la planta de la habitación (%{floor}). Otras plantas: %{cause}',
     reasons: {
-      no_stay: 'no ha hecho el check-in',
-      expired: 'ya pasó la hora de salida',
+      no_stay: 'el huésped no ha hecho el check-in',
+      expired: 'ya pasó la hora del check-out',
       not_granted: 'sin permiso en esta estancia',
       outside_hours: 'fuera de horario',
     },

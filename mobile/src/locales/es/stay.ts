@@ -47,7 +47,7 @@ export const stay: Translations['stay'] = {
     acceptTerms: 'Acepto las condiciones',
     action: 'Hacer el check-in',
     otherPhones:
-      'El check-in cierra la sesión en sus otros teléfonos. Para compartir la llave, vuelva a iniciarla en ellos después.',
+      'El check-in cierra la sesión en sus otros móviles. Para compartir la llave, vuelva a iniciarla en ellos después.',
     needHelp: '¿Necesita ayuda?',
   },
   checkOut: {
@@ -56,7 +56,7 @@ export const stay: Translations['stay'] = {
     deadline: 'Check-out hasta el',
     submit: 'Hacer el check-out ahora',
     consequence:
-      'Al hacer el check-out, el acceso a puertas y ascensores termina de inmediato en todos los teléfonos. Recoja antes sus pertenencias.',
+      'Al hacer el check-out, el acceso a puertas y ascensores termina de inmediato en todos los móviles. Recoja antes sus pertenencias.',
     confirmTitle: '¿Dejar la habitación %{room}?',
     confirmMessage: 'No podrá volver a abrir la puerta. Esto no se puede deshacer.',
     done: 'Se ha completado el check-out de la habitación %{room}.',

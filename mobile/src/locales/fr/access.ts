@@ -3,13 +3,13 @@ import type { Translations } from '../types';
 export const access: Translations['access'] = {
   roomNumber: 'Chambre %{room}',
   floor: 'Étage %{floor}',
-  until: 'Jusqu’à %{time}',
+  until: 'Départ\u00a0: %{time}',
   noStay: {
     title: 'Aucun séjour en cours',
-    Room: 'Votre clé et les commandes de la chambre apparaîtront ici après votre enregistrement.',
+    Room: 'Votre clé et les commandes de la chambre apparaîtront ici une fois votre arrivée enregistrée.',
     Access:
-      'Les ascenseurs, la salle de sport et les autres espaces apparaîtront ici après votre enregistrement.',
-    action: 'Voir mon séjour',
+      'Les ascenseurs, la salle de sport et les autres espaces apparaîtront ici une fois votre arrivée enregistrée.',
+    action: 'Aller à «\u00a0Séjour\u00a0»',
   },
   help: {
     lockedOut: 'Impossible d’entrer\u00a0?',
@@ -43,7 +43,7 @@ export const access: Translations['access'] = {
     disconnectedHint: 'Essayez les données mobiles ou un autre Wi-Fi',
     lockOffline: 'La serrure ne répond pas',
     noLock: 'Cette chambre n’a pas de serrure connectée',
-    noLockHint: 'L’hôtel vous remettra une carte',
+    noLockHint: 'L’hôtel vous remettra une carte-clé',
     doors: 'Porte',
   },
   rateLimited: {
@@ -91,7 +91,7 @@ export const access: Translations['access'] = {
     alwaysOpen: 'Toujours ouvert',
     opensToday: 'Ouvre à %{time}',
     opensTomorrow: 'Ouvre demain à %{time}',
-    opensLater: 'Ouvre %{time}',
+    opensLater: 'Ouverture\u00a0: %{time}',
     closed: 'Fermé',
     allDay: 'Toute la journée',
     today: 'Aujourd’hui %{hours}',

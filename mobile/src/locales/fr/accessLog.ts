@@ -9,7 +9,7 @@ export const accessLog: Translations['accessLog'] = {
     emptyAction: 'Voir ma clé',
   },
   emptyTitle: 'Aucun accès pour le moment',
-  emptyMessage: 'Chaque ouverture, étage activé et refus est conservé ici %{days} jours.',
+  emptyMessage: 'Les ouvertures, les étages activés et les refus sont conservés ici %{days} jours.',
   refresh: 'Actualiser',
   noMatchesMessage: 'Rien ne correspond à ces filtres sur les %{days} derniers jours.',
   filters: {

@@ -8,7 +8,7 @@ export const controls: Translations['controls'] = {
   },
   pending: 'Envoi…',
   state: {
-    on: 'En marche',
+    on: 'Allumé',
     off: 'Éteint',
     open: 'Ouvert',
     partlyOpen: 'Ouvert à %{percentage}',

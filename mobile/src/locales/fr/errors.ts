@@ -14,7 +14,7 @@ export const errors: Translations['errors'] = {
     unauthenticated: 'Votre session a pris fin. Reconnectez-vous.',
     invalid_code:
       'Ce code est incorrect ou a expiré. Utilisez le plus récent ou demandez-en un nouveau.',
-    no_stay: 'Vous n’avez pas de séjour en cours ici. Enregistrez-vous dans « Séjour ».',
+    no_stay: 'Vous n’avez pas de séjour en cours ici. Enregistrez votre arrivée dans « Séjour ».',
     expired: 'Ce séjour est terminé. Contactez l’hôtel pour le prolonger.',
     not_granted: 'Votre clé n’inclut pas cet accès. Demandez à l’hôtel de l’ajouter.',
     outside_hours: 'Fermé actuellement. Revenez aux heures d’ouverture.',
@@ -24,9 +24,9 @@ export const errors: Translations['errors'] = {
       'Réservation introuvable. Vérifiez le code et le nom. Elle est peut-être liée à une autre adresse e-mail.',
     device_offline: 'Cet appareil est hors ligne. Réessayez plus tard ou contactez la réception.',
     deadline_exceeded: 'La connexion était trop lente : rien n’a été envoyé. Réessayez.',
-    checkin_not_open: 'L’enregistrement n’est pas encore ouvert. Revenez à l’heure d’arrivée.',
+    checkin_not_open: 'Il est trop tôt pour enregistrer votre arrivée. Revenez à l’heure prévue.',
     room_not_ready: 'Votre chambre n’est pas encore prête. Réessayez bientôt ou contactez l’hôtel.',
-    already_checked_in: 'Vous avez déjà un séjour en cours. Effectuez d’abord votre départ.',
+    already_checked_in: 'Vous avez déjà un séjour en cours. Enregistrez d’abord votre départ.',
     invalid_status: 'Ce n’est plus possible pour ce séjour. La réception peut vous aider.',
     in_use: 'Ce n’est pas possible pendant un séjour. Réessayez après le départ.',
     duplicate: 'Cet élément existe déjà. Modifiez-le, puis réessayez.',
@@ -36,7 +36,7 @@ export const errors: Translations['errors'] = {
     unavailable: 'Stayfob est indisponible. Réessayez dans un instant.',
   },
   retryAfter: 'Trop de tentatives. Réessayez dans %{duration}.',
-  checkInOpens: 'L’enregistrement ouvre le %{time}.',
+  checkInOpens: 'Vous pourrez enregistrer votre arrivée à partir du %{time}.',
   roomStatus: {
     occupied: 'La chambre %{room} est occupée. Enregistrez d’abord le départ du client.',
     needs_cleaning:

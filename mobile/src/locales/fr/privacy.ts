@@ -13,7 +13,7 @@ export const privacy: Translations['privacy'] = {
     title: 'Vos séjours',
     description:
       'Pour chaque réservation\u00a0: adresse e-mail, nom, code, dates, chambre, nombre de personnes, espaces autorisés, heures d’arrivée et de départ.',
-    note: 'Ces données appartiennent à l’hôtel. Stayfob ne les supprime pas, même avec votre compte. Adressez-vous à l’hôtel.',
+    note: 'Ce sont les registres de l’hôtel. Stayfob ne les supprime pas, même avec votre compte. Adressez-vous à l’hôtel.',
   },
   access: {
     title: 'Portes et commandes',

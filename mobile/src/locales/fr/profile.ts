@@ -25,8 +25,8 @@ export const profile: Translations['profile'] = {
     retained:
       'L’hôtel conserve vos réservations, avec le nom et l’adresse e-mail associés. Chaque entrée de son journal des accès est conservée %{days} jours.',
     done: 'Votre compte a été supprimé',
-    checkedInTitle: 'Effectuez d’abord votre départ',
+    checkedInTitle: 'Enregistrez d’abord votre départ',
     checkedInMessage:
-      'Votre compte contient la clé de la chambre %{room}. Vous pourrez le supprimer dès votre départ effectué.',
+      'Votre compte contient la clé de la chambre %{room}. Vous pourrez le supprimer dès votre départ enregistré.',
   },
 };

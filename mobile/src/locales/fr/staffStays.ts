@@ -12,11 +12,11 @@ export const staffStays: Translations['staffStays'] = {
   list: {
     search: 'Rechercher un séjour',
     searchPlaceholder: 'Client, code, chambre',
-    statusFilter: 'Statut',
+    statusFilter: 'État',
     showAll: 'Voir tous les séjours',
     noSearchMatches:
       'Essayez un nom, une adresse e-mail, un code de réservation ou un numéro de chambre.',
-    noStatusMatches: 'Aucun séjour n’a ce statut.',
+    noStatusMatches: 'Aucun séjour n’est dans cet état.',
     emptyTitle: 'Aucun séjour pour l’instant',
     emptyMessage: 'Créez un séjour par réservation. Le client reçoit son code par e-mail.',
     emptyAction: 'Créer un séjour',
@@ -39,7 +39,7 @@ export const staffStays: Translations['staffStays'] = {
       readOnly: 'L’adresse n’est plus modifiable après l’arrivée.',
     },
     surname: 'Nom de famille',
-    surnameHint: 'Le client le saisit pour s’enregistrer.',
+    surnameHint: 'Le client le saisit pour enregistrer son arrivée.',
     startsOn: 'Date d’arrivée',
     startsOnHint: 'À partir de %{time}, heure de l’hôtel',
     endsOn: 'Date de départ',
@@ -53,9 +53,8 @@ export const staffStays: Translations['staffStays'] = {
     language: 'Langue de l’e-mail',
     languageHint: 'Les clients qui utilisent déjà Stayfob le reçoivent dans leur langue.',
     create: 'Créer le séjour',
-    created: 'Séjour créé. Le code de réservation et le code QR partent par e-mail à %{email}.',
-    codeReissued:
-      'Séjour enregistré. Un nouveau code et son code QR partent par e-mail à %{email}.',
+    created: 'Séjour créé. Le code de réservation et le code QR sont envoyés à %{email}.',
+    codeReissued: 'Séjour enregistré. Un nouveau code et son code QR sont envoyés à %{email}.',
     saved: 'Séjour enregistré',
     noRoomTypesTitle: 'Ajoutez d’abord un type de chambre',
     noRoomTypesMessage: 'Chaque séjour porte sur un type de chambre, comme Double ou Suite.',
@@ -75,7 +74,7 @@ export const staffStays: Translations['staffStays'] = {
   extend: {
     title: 'Prolonger',
     extraNights: 'Nuits en plus',
-    newCheckOut: 'Nouveau départ. La clé fonctionne jusque-là.',
+    newCheckOut: 'Nouvelle date de départ. La clé fonctionne jusque-là.',
     done: 'Séjour prolongé jusqu’au %{time}',
   },
   move: {
@@ -90,7 +89,7 @@ export const staffStays: Translations['staffStays'] = {
   },
   cancel: {
     action: 'Annuler le séjour',
-    title: 'Annuler le séjour de %{surname}\u00a0?',
+    title: '%{surname}\u00a0: annuler le séjour\u00a0?',
     message:
       'Le code de réservation cesse de fonctionner. Le client ne reçoit pas d’e-mail. Cette action est définitive.',
     keep: 'Garder le séjour',
@@ -98,7 +97,7 @@ export const staffStays: Translations['staffStays'] = {
   },
   checkOut: {
     action: 'Forcer le départ',
-    title: 'Enregistrer le départ de %{surname}\u00a0?',
+    title: '%{surname}\u00a0: enregistrer le départ\u00a0?',
     message:
       'L’accès aux portes et aux ascenseurs cesse aussitôt sur tous les téléphones, et la chambre %{room} est marquée à nettoyer. Cette action est définitive.',
     done: 'Départ enregistré. La chambre %{room} est à nettoyer.',
@@ -114,7 +113,7 @@ export const staffStays: Translations['staffStays'] = {
   grants: {
     title: 'Espaces et ascenseurs',
     bookedHint: 'Ce que le client recevra à son arrivée.',
-    checkedInHint: 'Les changements s’appliquent aussitôt sur son téléphone.',
+    checkedInHint: 'Les changements s’appliquent aussitôt sur le téléphone du client.',
     included: 'Inclus avec la chambre',
     added: 'Ajouté pour ce séjour',
     excluded: 'Désactivé pour ce séjour',
@@ -122,7 +121,8 @@ export const staffStays: Translations['staffStays'] = {
     ownFloorOnly: 'Seulement l’étage de la chambre',
     saving: 'Enregistrement…',
     emptyTitle: 'Aucun espace pour l’instant',
-    emptyMessage: 'Ajoutez une salle de sport, une piscine ou un ascenseur dans Espaces.',
+    emptyMessage:
+      'Ajoutez une salle de sport, une piscine ou un ascenseur dans «\u00a0Espaces\u00a0».',
   },
   floors: {
     title: 'Étages pour %{name}',

@@ -14,7 +14,7 @@ export const stay: Translations['stay'] = {
     'Votre accès a pris fin à %{time}. Contactez l’hôtel s’il vous faut plus de temps. Votre départ sera enregistré automatiquement à %{checkOutTime}.',
   booking: {
     instructions:
-      'Pour vous enregistrer, saisissez le code de votre e-mail de réservation et votre nom.',
+      'Pour enregistrer votre arrivée, saisissez le code de votre e-mail de réservation et votre nom de famille.',
     code: 'Code de réservation',
     surname: 'Nom de famille',
     paste: 'Coller le code',
@@ -39,7 +39,7 @@ export const stay: Translations['stay'] = {
     unavailable: 'L’appareil photo n’a pas démarré',
   },
   checkIn: {
-    title: 'Enregistrement',
+    title: 'Arrivée',
     from: 'Arrivée à partir du',
     guests: 'Personnes',
     terms: 'Conditions de l’hôtel',
@@ -48,14 +48,14 @@ export const stay: Translations['stay'] = {
     acceptTerms: 'J’accepte les conditions',
     action: 'Enregistrer mon arrivée',
     otherPhones:
-      'L’enregistrement déconnecte vos autres téléphones. Pour partager la clé, reconnectez-les ensuite.',
+      'Enregistrer votre arrivée déconnecte vos autres téléphones. Pour partager la clé, reconnectez-les ensuite.',
     needHelp: 'Besoin d’aide\u00a0?',
   },
   checkOut: {
     title: 'Départ',
     action: 'Enregistrer mon départ',
     deadline: 'Départ au plus tard le',
-    submit: 'Partir maintenant',
+    submit: 'Confirmer mon départ',
     consequence:
       'Dès votre départ enregistré, l’accès aux portes et aux ascenseurs prend fin sur tous les téléphones. Récupérez d’abord vos affaires.',
     confirmTitle: 'Libérer la chambre %{room}\u00a0?',

@@ -6,8 +6,8 @@ export const access: Translations['access'] = {
   until: 'Bitiş: %{time}',
   noStay: {
     title: 'Aktif konaklama yok',
-    Room: 'Giriş yaptığınızda oda anahtarınız ve kontroller burada görünür.',
-    Access: 'Giriş yaptığınızda asansörler, spor salonu ve diğer alanlar burada görünür.',
+    Room: 'Otele giriş yaptığınızda oda anahtarınız ve kontroller burada görünür.',
+    Access: 'Otele giriş yaptığınızda asansörler, spor salonu ve diğer alanlar burada görünür.',
     action: 'Konaklamaya git',
   },
   help: {
@@ -34,7 +34,7 @@ export const access: Translations['access'] = {
     pendingHint: 'Kapının yanında kalın',
     opened: 'Kapı açıldı',
     openedHint: 'Hoş geldiniz',
-    confirmTitle: 'Oda %{room} açılsın mı?',
+    confirmTitle: '%{room} numaralı oda açılsın mı?',
     confirmMessage: 'Yanında olmasanız da kapının kilidi hemen açılır.',
     confirm: 'Kilidi aç',
     connecting: 'Bağlanıyor…',

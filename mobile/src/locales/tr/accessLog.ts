@@ -59,7 +59,7 @@ export const accessLog: Translations['accessLog'] = {
     },
     staff: {
       no_stay: 'Reddedildi: aktif konaklama yok',
-      expired: 'Reddedildi: konaklama bitti',
+      expired: 'Reddedildi: konaklama sona erdi',
       not_granted: 'Reddedildi: erişim izni yok',
       outside_hours: 'Reddedildi: çalışma saatleri dışında',
     },
@@ -67,7 +67,7 @@ export const accessLog: Translations['accessLog'] = {
   details: {
     person: 'Kim',
     time: 'Ne zaman',
-    deviceMessage: 'Cihazın iletisi',
+    deviceMessage: 'Cihazın mesajı',
     filterByPerson: 'Bu kişinin kayıtlarını göster',
   },
 };

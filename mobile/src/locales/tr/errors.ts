@@ -11,23 +11,23 @@ export const errors: Translations['errors'] = {
   reasons: {
     network: 'Bağlantı yok. Wi-Fi veya mobil verinizi kontrol edip yeniden deneyin.',
     invalid_request: 'Bazı bilgiler kabul edilmedi. Kontrol edip yeniden deneyin.',
-    unauthenticated: 'Oturumunuz kapatıldı. Yeniden giriş yapın.',
+    unauthenticated: 'Oturumunuz kapatıldı. Yeniden oturum açın.',
     invalid_code:
       'Kod yanlış veya süresi dolmuş. En son gelen kodu kullanın ya da yeni kod isteyin.',
-    no_stay: 'Burada aktif konaklamanız yok. Konaklama sekmesinden giriş yapın.',
+    no_stay: 'Burada aktif konaklamanız yok. Konaklama sekmesinden otele giriş yapın.',
     expired: 'Bu konaklama sona erdi. Uzatmak için otelle iletişime geçin.',
     not_granted: 'Anahtarınız burayı kapsamıyor. Otelden eklemesini isteyin.',
     outside_hours: 'Şu anda kapalı. Açık olduğu saatlerde yeniden gelin.',
-    forbidden: 'Hesabınızla bu işlem yapılamaz. Başka bir hesapla giriş yapın.',
+    forbidden: 'Hesabınızla bu işlem yapılamaz. Başka bir hesapla oturum açın.',
     not_found: 'Bu kayıt artık yok. Geri dönüp listeyi yenileyin.',
     booking_not_found:
       'Rezervasyon bulunamadı. Kodu ve soyadını kontrol edin. Başka bir e-posta adresine kayıtlı olabilir.',
     device_offline: 'Bu cihaz çevrimdışı. Daha sonra deneyin veya resepsiyona başvurun.',
     deadline_exceeded: 'Bağlantı çok yavaş olduğu için komut gönderilmedi. Yeniden deneyin.',
-    checkin_not_open: 'Giriş işlemleri henüz başlamadı. Giriş saatinde yeniden deneyin.',
+    checkin_not_open: 'Otele giriş işlemleri henüz başlamadı. Giriş saatinde yeniden deneyin.',
     room_not_ready:
       'Odanız henüz hazır değil. Birazdan yeniden deneyin veya otelle iletişime geçin.',
-    already_checked_in: 'Devam eden bir konaklamanız var. Önce çıkış yapın.',
+    already_checked_in: 'Devam eden bir konaklamanız var. Önce otelden çıkış yapın.',
     invalid_status: 'Bu konaklama için bu işlem artık yapılamaz. Resepsiyon yardımcı olabilir.',
     in_use: 'Konaklama sırasında bu işlem yapılamaz. Çıkıştan sonra yeniden deneyin.',
     duplicate: 'Bu kayıt zaten var. Değiştirip yeniden deneyin.',
@@ -37,7 +37,7 @@ export const errors: Translations['errors'] = {
     unavailable: 'Stayfob şu anda kullanılamıyor. Birazdan yeniden deneyin.',
   },
   retryAfter: 'Çok fazla deneme yapıldı. %{duration} sonra yeniden deneyin.',
-  checkInOpens: 'Giriş işlemleri şu tarihte başlar: %{time}.',
+  checkInOpens: 'Otele giriş işlemleri şu tarihte başlar: %{time}.',
   roomStatus: {
     occupied: '%{room} numaralı odada misafir var. Önce çıkışını yapın.',
     needs_cleaning:
@@ -59,7 +59,8 @@ export const errors: Translations['errors'] = {
   areaDevice: 'Bu cihaz bir alanı açıyor. Alanlar sekmesinden değiştirin veya silin.',
   stayStatus: {
     booked: 'Bu konaklama henüz başlamadı. Girişten sonra yeniden deneyin.',
-    checked_in: 'Girişten sonra bu işlem yapılamaz. Konaklamayı bitirmek için çıkış yapın.',
+    checked_in:
+      'Girişten sonra bu işlem yapılamaz. Konaklamayı bitirmek için çıkış işlemini yapın.',
     checked_out: 'Bu konaklamanın çıkışı yapılmış. Yeni konaklama için yeni rezervasyon gerekir.',
     cancelled: 'Bu konaklama iptal edilmiş. Yeni konaklama için yeni rezervasyon gerekir.',
   },

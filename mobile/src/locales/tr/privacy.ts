@@ -7,7 +7,7 @@ export const privacy: Translations['privacy'] = {
     title: 'Hesabınız',
     description:
       'E-posta adresiniz, diliniz, hesabın açıldığı tarih ve eklediyseniz adınız. Personel için ayrıca çalıştığı otel.',
-    note: 'Adınız ve e-posta adresiniz, hesabı silene kadar saklanır. Personel, otelle bağlantısı kaldırıldıktan sonra hesabını silebilir.',
+    note: 'Adınız ve e-posta adresiniz, siz hesabı silene kadar saklanır. Personel, otelle bağlantısı kaldırıldıktan sonra hesabını silebilir.',
   },
   stays: {
     title: 'Konaklamalarınız',
@@ -30,7 +30,7 @@ export const privacy: Translations['privacy'] = {
   signIn: {
     title: 'Oturum açma',
     description:
-      'Giriş kodu okunamaz biçimde saklanır ve %{codeMinutes} dakika geçerlidir. Tahmin edilmesini önlemek için her kod isteği ile her yanlış kod veya soyadı, %{attemptHours} saat boyunca e-posta adresiniz için sayılır.',
+      'Oturum açma kodu okunamaz biçimde saklanır ve %{codeMinutes} dakika geçerlidir. Tahmin edilmesini önlemek için her kod isteği ile her yanlış kod veya soyadı, %{attemptHours} saat boyunca e-posta adresiniz için sayılır.',
     note: 'Oturum en fazla %{guestSessionDays} gün, personel için %{staffSessionDays} gün açık kalır.',
   },
   phone: {

@@ -23,7 +23,7 @@ export const profile: Translations['profile'] = {
     message:
       'Adınız ve e-posta adresiniz hesabınızdan silinir, tüm telefonlarda oturum kapatılır. Bu işlem geri alınamaz.',
     retained:
-      'Otel, rezervasyonlarınızı soyadı ve e-posta adresiyle birlikte saklar. Erişim kayıtları %{days} günü dolana kadar kalır.',
+      'Otel, rezervasyonlarınızı soyadı ve e-posta adresiyle birlikte saklar. Erişim kayıtları %{days} gün saklanır.',
     done: 'Hesabınız silindi',
     checkedInTitle: 'Önce otelden çıkış yapın',
     checkedInMessage:

@@ -38,7 +38,7 @@ export const staff: Translations['staff'] = {
     },
     stay: {
       title: 'İlk konaklamayı oluşturun',
-      hint: 'Misafir kodunu e-postayla alır',
+      hint: 'Misafir, kodunu e-postayla alır',
     },
   },
   offlineDevices: {
@@ -82,7 +82,7 @@ export const staff: Translations['staff'] = {
     phone: 'Telefon (isteğe bağlı)',
     phoneHint: 'Misafirler bir kapı açılmadığında bu numarayı arar.',
     terms: 'Koşullar (isteğe bağlı)',
-    termsHint: 'Misafirler giriş yaparken bunları kabul eder.',
+    termsHint: 'Misafirler otele giriş yaparken bunları kabul eder.',
   },
   roomTypes: {
     title: 'Oda tipleri',
@@ -164,7 +164,7 @@ export const staff: Translations['staff'] = {
     floors: 'Bir katı test et',
     noFloors:
       'Kat tanımlı olmadığından misafirler yalnızca kendi katlarına çıkar. Kat eklemek için alanı düzenleyin.',
-    occupiedWarning: 'Bu oda dolu. Misafir yaptığınız değişiklikleri fark eder.',
+    occupiedWarning: 'Bu oda dolu. Misafir, yaptığınız değişiklikleri fark eder.',
     occupiedMessage:
       '%{surname} bu odada konaklıyor ve içeride olabilir. Kilit hemen açılır ve işlem adınıza kaydedilir.',
   },
@@ -173,7 +173,7 @@ export const staff: Translations['staff'] = {
     edit: 'Alanı düzenle',
     delete: 'Alanı sil',
     deleteMessage:
-      'Tüm misafirlerin erişimi hemen sona erer ve cihazı silinir. Erişim kaydındaki girdileri korunur.',
+      'Tüm misafirlerin erişimi hemen sona erer ve alanın cihazı silinir. Erişim kaydındaki girdileri korunur.',
     kind: 'Tür',
     kinds: {
       gym: 'Spor salonu',
@@ -192,7 +192,7 @@ export const staff: Translations['staff'] = {
   },
   hours: {
     intervals: 'Saatler',
-    interval: 'Aralık %{number}',
+    interval: '%{number}. aralık',
     addInterval: 'Aralık ekle',
     removeInterval: '%{number}. aralığı kaldır',
     open: 'Açılış',

@@ -15,7 +15,7 @@ export const staffStays: Translations['staffStays'] = {
     statusFilter: 'Durum',
     showAll: 'Tüm konaklamaları göster',
     noSearchMatches: 'Soyadı, e-posta adresi, rezervasyon kodu veya oda numarası deneyin.',
-    noStatusMatches: 'Bu durumda konaklama yok.',
+    noStatusMatches: 'Bu duruma sahip konaklama yok.',
     emptyTitle: 'Henüz konaklama yok',
     emptyMessage: 'Her rezervasyon için bir konaklama oluşturun. Misafir, kodunu e-postayla alır.',
     emptyAction: 'Konaklama oluştur',
@@ -38,7 +38,7 @@ export const staffStays: Translations['staffStays'] = {
       readOnly: 'Girişten sonra adres değiştirilemez.',
     },
     surname: 'Soyadı',
-    surnameHint: 'Misafir giriş yaparken bunu yazar.',
+    surnameHint: 'Misafir, otele giriş yaparken bunu yazar.',
     startsOn: 'Giriş tarihi',
     startsOnHint: 'Otel saatiyle en erken %{time}',
     endsOn: 'Çıkış tarihi',
@@ -80,7 +80,7 @@ export const staffStays: Translations['staffStays'] = {
   move: {
     title: 'Oda değiştir',
     assignTitle: 'Oda ata',
-    bookedMessage: 'Oda bu tarihler için ayrılır. Misafir giriş yaparken temiz olmalıdır.',
+    bookedMessage: 'Oda bu tarihler için ayrılır. Giriş sırasında odanın temiz olması gerekir.',
     checkedInMessage:
       'Anahtar hemen yeni odaya geçer ve %{room} numaralı oda temizlenecek olarak işaretlenir. Yeni oda boş ve temiz olmalıdır.',
     newRoom: 'Yeni oda',
@@ -99,7 +99,7 @@ export const staffStays: Translations['staffStays'] = {
     action: 'Zorunlu çıkış yap',
     title: '%{surname} için şimdi çıkış yapılsın mı?',
     message:
-      'Kapı ve asansör erişimi tüm telefonlarda hemen biter ve %{room} numaralı oda temizlenecek olarak işaretlenir. Bu işlem geri alınamaz.',
+      'Kapı ve asansör erişimi tüm telefonlarda hemen sona erer ve %{room} numaralı oda temizlenecek olarak işaretlenir. Bu işlem geri alınamaz.',
     done: 'Çıkış yapıldı. %{room} numaralı oda temizlenmeli.',
   },
   signOut: {
@@ -146,7 +146,7 @@ export const staffStays: Translations['staffStays'] = {
     denied: 'Erişim yok: %{cause}',
     ownFloorOnly: 'Yalnızca odanın katı (%{floor}). Diğer katlar: %{cause}',
     reasons: {
-      no_stay: 'misafir giriş yapmadı',
+      no_stay: 'misafir otele giriş yapmadı',
       expired: 'çıkış saati geçti',
       not_granted: 'bu konaklamaya dahil değil',
       outside_hours: 'çalışma saatleri dışında',

@@ -21,12 +21,13 @@ export const stay: Translations['stay'] = {
     find: 'Rezervasyonumu bul',
     signedInAs: '%{email} adresiyle oturum açtınız.',
     lockedOut:
-      'Çok fazla deneme yapıldı. %{duration} sonra tekrar deneyin veya otelden rezervasyonunuzu kontrol etmesini isteyin.',
+      'Çok fazla deneme yapıldı. %{duration} sonra yeniden deneyin veya otelden rezervasyonunuzu kontrol etmesini isteyin.',
   },
   scan: {
-    title: 'QR kodu tara',
-    instructions: 'Kamerayı rezervasyon e-postanızdaki QR koda doğrultun.',
-    unrelatedCode: 'Bu QR kod bir rezervasyon kodu değil. Rezervasyon e-postanızdaki kodu tarayın.',
+    title: 'QR kodunu tara',
+    instructions: 'Kamerayı rezervasyon e-postanızdaki QR koduna doğrultun.',
+    unrelatedCode:
+      'Bu QR kodu bir rezervasyon kodu değil. Rezervasyon e-postanızdaki kodu tarayın.',
     typeInstead: 'Kodu elle yaz',
     refusedTitle: 'Kamera erişimi kapalı',
     refusedMessage:

@@ -32,8 +32,7 @@ export function createSocketServer(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
-    // A dead link is detected within 20 s; the default is 45 s.
-    pingInterval: 10 * SECOND_MS,
+    // With the default interval of 25 s, a dead link is detected within 35 s.
     pingTimeout: 10 * SECOND_MS,
   });
   httpServer.on('upgrade', refuseUnknownUpgrade);

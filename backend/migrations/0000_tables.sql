@@ -186,11 +186,6 @@ CREATE TABLE "stays" (
 	CONSTRAINT "stays_checked_out_at" CHECK ((status = 'checked_out') = (checked_out_at is not null))
 );
 --> statement-breakpoint
-CREATE TABLE "unlock_limits" (
-	"user_id" uuid PRIMARY KEY NOT NULL,
-	"last_unlock_at" timestamp(3) with time zone NOT NULL
-);
---> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"email" text,
@@ -199,6 +194,7 @@ CREATE TABLE "users" (
 	"hotel_id" uuid,
 	"locale" text NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
+	"last_unlock_at" timestamp(3) with time zone,
 	CONSTRAINT "users_email_unique" UNIQUE("email"),
 	CONSTRAINT "users_staff_hotel" CHECK ((role = 'staff') = (hotel_id is not null)),
 	CONSTRAINT "users_email_lower_case" CHECK (email = lower(email))
@@ -228,7 +224,6 @@ ALTER TABLE "stays" ADD CONSTRAINT "stays_hotel_id_hotels_id_fk" FOREIGN KEY ("h
 ALTER TABLE "stays" ADD CONSTRAINT "stays_guest_user_id_users_id_fk" FOREIGN KEY ("guest_user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stays" ADD CONSTRAINT "stays_room_type" FOREIGN KEY ("room_type_id","hotel_id") REFERENCES "public"."room_types"("id","hotel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "stays" ADD CONSTRAINT "stays_room" FOREIGN KEY ("room_id","hotel_id") REFERENCES "public"."rooms"("id","hotel_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "unlock_limits" ADD CONSTRAINT "unlock_limits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_hotel_id_hotels_id_fk" FOREIGN KEY ("hotel_id") REFERENCES "public"."hotels"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "access_events_hotel_id_at_id_index" ON "access_events" USING btree ("hotel_id","at","id");--> statement-breakpoint
 CREATE INDEX "access_events_target_id_at_id_index" ON "access_events" USING btree ("target_id","at","id");--> statement-breakpoint

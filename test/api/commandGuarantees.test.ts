@@ -3,7 +3,7 @@ import { describe, expect } from 'vitest';
 import { expirePendingCommands } from '../../backend/src/services/commandResultService';
 import { createApiClient, requireSuccess } from '../support/apiClient';
 import { listItems } from '../support/apiQueries';
-import { failCommits, pauseCommits } from '../support/commitControl';
+import { failCommits, pauseCommits, watchInserts } from '../support/commitControl';
 import { connectManualGateway } from '../support/testGateways';
 import type { TestHotel } from '../support/testHotel';
 import type { TestSystem } from '../support/testSystem';
@@ -91,11 +91,12 @@ describe.for([
       clients,
     }) => {
       const id = randomUUID();
+      const waitForInserts = await watchInserts(database, 'commands');
       const pause = await pauseCommits(database, 'access_events');
       const requests = [system.url, system.url, clients.gatewayUrl].map((url) =>
         clients.sendUnlock(id, url),
       );
-      await pause.waitForBlockedTransactions(requests.length);
+      await waitForInserts(requests.length);
       await pause.resumeCommits();
 
       for (const response of [...(await Promise.all(requests)), await clients.sendUnlock(id)])

@@ -123,6 +123,18 @@ test('drops a dispatch whose NOTIFY stalled until after expires_at', async ({
   await instance.expectRecovery();
 });
 
+test('makes the apps on other instances reconnect after a failed NOTIFY', async ({
+  system,
+  instance,
+}) => {
+  const socket = await system.connectSocket(instance.guest.token);
+  instance.proxy.cutConnections('pg_notify');
+  await instance.sendUnlock();
+  await waitUntil(() => system.logLines.some((line) => line.includes('NOTIFY failed')));
+  instance.proxy.restoreConnections();
+  expect(await socket.waitForEvent('disconnect')).toBe('transport close');
+});
+
 test('stores a reply that the gateway first sent during an outage', async ({
   system,
   hotel,

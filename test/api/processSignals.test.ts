@@ -55,14 +55,17 @@ test('after SIGKILL of one instance, the other finishes its commands and takes o
   await waitUntil(() => gateway.receivedCommands.length > 0);
   const pause = await pauseCommits(database, 'access_events');
   const undispatchedIds = [randomUUID(), randomUUID(), randomUUID()];
-  const requests = Promise.allSettled(undispatchedIds.map(enableFloor));
-  await pause.waitForBlockedTransactions(undispatchedIds.length);
+  const requests = [];
+  for (const id of undispatchedIds) {
+    requests.push(enableFloor(id).catch(() => 'rejected'));
+    await pause.waitForBlockedTransactions(requests.length);
+  }
   const previousSocketId = gateway.connection.socket.id;
   loadBalancer.setTargetPort(system.instance.port);
   server.child.kill('SIGKILL');
   await server.result;
   await pause.resumeCommits();
-  expect(await requests).toMatchObject(undispatchedIds.map(() => ({ status: 'rejected' })));
+  expect(await Promise.all(requests)).toEqual(undispatchedIds.map(() => 'rejected'));
 
   await waitUntil(() => ![undefined, previousSocketId].includes(gateway.connection.socket.id));
   await system.advanceTime(8000);

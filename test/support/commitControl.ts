@@ -15,6 +15,21 @@ async function addCommitTrigger({ queryRows }: TestDatabase, tableName: string, 
   });
 }
 
+/** Returns a function that waits for INSERT statements on `tableName`, even with no rows. */
+export async function watchInserts({ queryRows }: TestDatabase, tableName: string) {
+  await queryRows(`
+    create sequence insert_counter;
+    create function count_insert() returns trigger language plpgsql
+      as $$ begin perform nextval('insert_counter'); return null; end $$;
+    create trigger count_insert after insert on ${tableName} execute function count_insert()`);
+  onTestFinished(async () => {
+    await queryRows('drop function count_insert cascade; drop sequence insert_counter');
+  });
+  const querySql = 'select from insert_counter where is_called and last_value >= $1';
+  return (statementCount: number) =>
+    waitUntil(async () => (await queryRows(querySql, [statementCount])).length);
+}
+
 export function failCommits(database: TestDatabase, tableName: string) {
   return addCommitTrigger(database, tableName, `raise 'injected failure' using detail = new::text`);
 }

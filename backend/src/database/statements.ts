@@ -4,13 +4,13 @@ import type { QueryResultRow } from 'pg';
 import type { Executor } from './Database';
 import { throwQueryError } from './errors';
 
-/** Returns a getter that builds a prepared Drizzle query once per executor. */
-export function definePreparedQuery<Query>(buildQuery: (executor: Executor) => Query) {
-  const queryByExecutor = new WeakMap<Executor, Query>();
-  return (executor: Executor): Query => {
-    let query = queryByExecutor.get(executor);
-    if (!query) queryByExecutor.set(executor, (query = buildQuery(executor)));
-    return query;
+/** Returns a getter that creates a value, such as a prepared query, once per executor. */
+export function memoizeByExecutor<Value>(createValue: (executor: Executor) => Value) {
+  const valueByExecutor = new WeakMap<Executor, Value>();
+  return (executor: Executor): Value => {
+    let value = valueByExecutor.get(executor);
+    if (!value) valueByExecutor.set(executor, (value = createValue(executor)));
+    return value;
   };
 }
 

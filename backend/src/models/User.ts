@@ -17,6 +17,8 @@ export const users = pgTable(
     hotel_id: uuid().references(() => hotels.id),
     locale: text({ enum: LOCALES }).notNull(),
     created_at: createInstantColumn().notNull(),
+    /** The time of the last dispatched unlock, for the unlock rate limit. */
+    last_unlock_at: createInstantColumn(),
   },
   () => [
     check('users_staff_hotel', sql`(role = 'staff') = (hotel_id is not null)`),

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import type { Database } from '../database/Database';
 import type { EventPublisher, ServerEvent } from '../services/events';
 import { describeError, type Logger } from '../utils/logger';
 import { NotificationListener } from './NotificationListener';
 import { parseNotification, publishOnCommit, sendNotifications } from './notifications';
 
-const BATCH_INTERVAL_MS = 5;
+const BATCH_INTERVAL_MS = 10;
+const FAILURE_DELAY_MS = 500;
 
 /**
  * Delivers events to every instance. `publishNow` delivers locally at once and sends its NOTIFY in a
@@ -21,6 +22,7 @@ export class EventBus
   private readonly instanceId = randomUUID();
   private readonly listener: NotificationListener;
   private unsentEvents: ServerEvent[] = [];
+  private isClosed = false;
   private activeFlush?: Promise<void>;
 
   constructor(
@@ -43,6 +45,7 @@ export class EventBus
   }
 
   async close(): Promise<void> {
+    this.isClosed = true;
     await this.activeFlush;
     await this.listener.close();
   }
@@ -56,18 +59,21 @@ export class EventBus
   }
 
   private async flushEvents(): Promise<void> {
+    // Lets the current iteration's HTTP responses leave first, and collects its other events.
+    await setImmediate();
     while (this.unsentEvents.length > 0) {
       const events = this.unsentEvents;
       this.unsentEvents = [];
-      // No retry: the failed statement may have committed, and a command is dispatched at most once.
-      await sendNotifications(this.database.pool, this.instanceId, events).catch(
-        (error: unknown) => {
-          this.logger.warn(
-            `NOTIFY failed for event_count=${events.length}: ${describeError(error)}`,
-          );
-        },
-      );
-      await sleep(BATCH_INTERVAL_MS);
+      try {
+        await sendNotifications(this.database.commandPool, this.instanceId, events);
+        await sleep(BATCH_INTERVAL_MS);
+      } catch (error) {
+        this.logger.warn(`NOTIFY failed for event_count=${events.length}: ${describeError(error)}`);
+        if (this.isClosed) break;
+        // No retry: the statement may have committed, and a command is dispatched at most once.
+        this.unsentEvents.push({ type: 'resync' });
+        await sleep(FAILURE_DELAY_MS);
+      }
     }
     this.activeFlush = undefined;
   }

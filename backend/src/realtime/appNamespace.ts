@@ -28,9 +28,14 @@ export function createAppNamespace(server: Server, context: ServiceContext) {
     const channels = [];
     if (hotel_id) channels.push(getStaffChannel(hotel_id));
     if (guest_user_id) channels.push(getStayChannel(guest_user_id));
-    // An empty list of rooms would address every socket.
-    if (channels.length > 0) namespace.to(channels).emit(name, payload);
+    // Skips the encoding for an absent audience. An empty list would address every socket.
+    if (channels.some((channel) => namespace.adapter.rooms.has(channel)))
+      namespace.to(channels).emit(name, payload);
   }
 
-  return { ...guard, emitEvent };
+  function closeTransports(): void {
+    for (const socket of namespace.sockets.values()) socket.conn.close();
+  }
+
+  return { ...guard, emitEvent, closeTransports };
 }

@@ -57,6 +57,8 @@ export function createSocketServer(
       case 'app':
         // Without LISTEN, a socket's session may have ended without this instance's knowledge.
         return eventBus.isListening ? appNamespace.emitEvent(event) : undefined;
+      case 'resync':
+        return appNamespace.closeTransports();
       case 'revocation':
         appNamespace.revokeCredential(event.credential_id);
         return gatewayNamespace.revokeCredential(event.credential_id);

@@ -1,6 +1,7 @@
 import type { CommandReply, CommandStatus, CommandUpdateEvent, Instant } from '@stayfob/contracts';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { definePreparedQuery, defineStatement, matchSubquery } from '../database/statements';
+import { defineBatch } from '../database/batching';
+import { memoizeByExecutor, defineStatement, matchSubquery } from '../database/statements';
 import { commands } from '../models/Command';
 import { devices } from '../models/Device';
 import { filterReportedState } from '../policies/deviceState';
@@ -8,7 +9,7 @@ import { requireRecord } from '../utils/ApiError';
 import type { ServiceContext } from './context';
 import {
   createStateEvent,
-  createStateMergeSql,
+  MERGE_STATE_SQL,
   type MergedState,
   type StateMergeParams,
 } from './deviceStateService';
@@ -44,26 +45,37 @@ interface ReplyParams extends StateMergeParams {
   now: Instant;
 }
 
-type ReplyRow = { user_id: string; status: CommandStatus; error: string | null } & (
-  MergedState | { state: null }
-);
+type ReplyRow = {
+  command_id: string;
+  user_id: string;
+  status: CommandStatus;
+  error: string | null;
+} & (MergedState | { state: null });
 
 // The row lock makes the first of reply and timeout win. A second reply matches no row.
-const IS_IN_TIME_SQL = `(status = 'pending' and $now < expires_at)`;
-const storeReply = defineStatement<ReplyParams, ReplyRow>(
-  'store_reply',
-  `with command as (
+const IS_IN_TIME_SQL = `(status = 'pending' and now < expires_at)`;
+const executeStore = defineStatement<{ replies: string }, ReplyRow>(
+  'store_replies',
+  `with report as (
     update commands set
-      status = case when not ${IS_IN_TIME_SQL} then 'timeout' when $ok then 'acked' else 'failed' end::command_status,
-      error = case when ${IS_IN_TIME_SQL} and not $ok then $error end,
-      finished_at = coalesce(finished_at, $now),
-      late_reply_at = case when not ${IS_IN_TIME_SQL} then $now end,
-      late_reply_ok = case when not ${IS_IN_TIME_SQL} then $ok end
-    where id = $command_id and status in ('pending', 'timeout') and late_reply_at is null
-    returning user_id, status, error
-  ), device as (${createStateMergeSql('exists (select from command)')})
-  select * from command left join device on true`,
+      status = case when not ${IS_IN_TIME_SQL} then 'timeout' when ok then 'acked' else 'failed' end::command_status,
+      error = case when ${IS_IN_TIME_SQL} and not ok then reply.error end,
+      finished_at = coalesce(finished_at, now),
+      late_reply_at = case when not ${IS_IN_TIME_SQL} then now end,
+      late_reply_ok = case when not ${IS_IN_TIME_SQL} then ok end
+    from json_to_recordset($replies) as reply (command_id uuid, ok bool, error text, now timestamptz,
+      device_type device_type, gateway_address text, state jsonb)
+    where id = command_id and status in ('pending', 'timeout') and late_reply_at is null
+    returning command_id, user_id, status, commands.error, device_id, device_type, gateway_address, state
+  ), device as (${MERGE_STATE_SQL})
+  select command_id, user_id, status, error, device.* from report left join device using (device_id)`,
 );
+
+/** The caller passes at most one reply per device at a time. */
+const storeReply = defineBatch(async (executor, replies: readonly ReplyParams[]) => {
+  const rows = await executeStore(executor, { replies: JSON.stringify(replies) });
+  return replies.map((reply) => rows.find((row) => row.command_id === reply.command_id));
+});
 
 function createReplyEvents(
   { hotel_id, device_id }: CommandTarget,
@@ -100,7 +112,7 @@ export async function recordReply(
   reply: CommandReply,
   receivedAt: Date,
 ): Promise<void> {
-  const [row] = await storeReply(database.pool, {
+  const row = await storeReply(database.commandPool, {
     command_id: reply.command_id,
     ok: reply.ok,
     error: reply.error,
@@ -111,7 +123,7 @@ export async function recordReply(
   if (row) events.publishNow(createReplyEvents(target, reply.command_id, row, receivedAt));
 }
 
-const getExpiryQuery = definePreparedQuery((executor) => {
+const getExpiryQuery = memoizeByExecutor((executor) => {
   const now = sql`${sql.placeholder('now')}`;
   const expiredIds = executor
     .select({ id: commands.id })
@@ -136,7 +148,9 @@ export async function expirePendingCommands({
   clock,
   events,
 }: ServiceContext): Promise<void> {
-  const rows = await getExpiryQuery(database.pool).execute({ now: clock.now().toISOString() });
+  const rows = await getExpiryQuery(database.commandPool).execute({
+    now: clock.now().toISOString(),
+  });
   events.publishNow(
     rows.map(({ command_id, device_id, ...audience }) =>
       createAppEvent(audience, 'command:update', {

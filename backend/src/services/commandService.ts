@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import {
   COMMAND_TIMEOUT_MS,
@@ -18,7 +19,8 @@ import { insertCommand, insertDenial, type CommandAttempt } from './commandWrite
 import type { ServiceContext } from './context';
 import { createAppEvent } from './events';
 
-const MAX_SNAPSHOT_COUNT = 10;
+/** The delay before each repeated read doubles from 1 ms, to about 2 s in total. */
+const MAX_SNAPSHOT_COUNT = 11;
 
 /** Staff reach their own hotel's devices. A guest reaches any device, and gets the access decision. */
 function getVisibleDevice({ caller, device, key }: CommandSnapshot): CommandDevice {
@@ -148,14 +150,15 @@ export async function submitCommand(
     verifyDispatchable(attempt);
 
     const command = createPendingCommand(attempt);
-    if (await insertCommand(context.database.pool, attempt, command)) {
+    if (await insertCommand(context.database.commandPool, attempt, command)) {
       dispatchCommand(context, device, command);
       return command;
     }
+    await sleep(2 ** snapshotCount);
     snapshot = await loadCommandSnapshot(context, snapshot.key);
   }
   throw new ApiError(
     'unavailable',
-    `the stay changed during each of ${MAX_SNAPSHOT_COUNT} attempts`,
+    `the session or stay was being changed during each of ${MAX_SNAPSHOT_COUNT} attempts`,
   );
 }

@@ -1,5 +1,6 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { definePreparedQuery } from '../database/statements';
+import { defineBatch } from '../database/batching';
+import { memoizeByExecutor } from '../database/statements';
 import { areas } from '../models/Area';
 import { areaGrants } from '../models/AreaGrant';
 import { commands } from '../models/Command';
@@ -9,7 +10,6 @@ import { hotels } from '../models/Hotel';
 import { rooms } from '../models/Room';
 import { sessions } from '../models/Session';
 import { isCheckedIn, stays } from '../models/Stay';
-import { unlockLimits } from '../models/UnlockLimit';
 import { users } from '../models/User';
 import type { DatabaseContext } from './context';
 import { deviceLocationName } from './deviceQueryService';
@@ -23,9 +23,10 @@ export interface CommandSnapshotKey {
 }
 
 // The first column of each left-joined group is NOT NULL: Drizzle tests it to map the group to null.
-const getSnapshotQuery = definePreparedQuery((executor) =>
+const getSnapshotQuery = memoizeByExecutor((executor) =>
   executor
     .select({
+      index: sql<number>`request.index`,
       caller: callerColumns,
       device: {
         id: devices.id,
@@ -41,16 +42,17 @@ const getSnapshotQuery = definePreparedQuery((executor) =>
       area: { kind: areas.kind, hours: areas.hours, floors: areas.floors },
       grant: { revoked: areaGrants.revoked, floors: areaGrants.floors },
       last_seen: deviceHeartbeats.last_seen,
-      last_unlock_at: unlockLimits.last_unlock_at,
-      is_id_used: sql<boolean>`exists (select from ${commands} where ${commands.id} = ${sql.placeholder('command_id')})`,
+      last_unlock_at: users.last_unlock_at,
+      is_id_used: sql<boolean>`exists (select from ${commands} where ${commands.id} = request.command_id)`,
     })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.user_id))
-    .leftJoin(unlockLimits, eq(unlockLimits.user_id, users.id))
-    .leftJoin(
-      devices,
-      and(eq(devices.id, sql.placeholder('device_id')), isNull(devices.deleted_at)),
+    .innerJoin(
+      sql`json_to_recordset(${sql.placeholder('requests')})
+        as request (index int, session_id uuid, device_id uuid, command_id uuid, now timestamptz)`,
+      isActiveSession(sql`request.session_id`, sql`request.now`),
     )
+    .innerJoin(users, eq(users.id, sessions.user_id))
+    .leftJoin(devices, and(eq(devices.id, sql`request.device_id`), isNull(devices.deleted_at)))
     .leftJoin(deviceHeartbeats, eq(deviceHeartbeats.device_id, devices.id))
     .leftJoin(hotels, eq(hotels.id, devices.hotel_id))
     .leftJoin(
@@ -60,8 +62,16 @@ const getSnapshotQuery = definePreparedQuery((executor) =>
     .leftJoin(rooms, eq(rooms.id, stays.room_id))
     .leftJoin(areas, eq(areas.id, devices.area_id))
     .leftJoin(areaGrants, and(eq(areaGrants.stay_id, stays.id), eq(areaGrants.area_id, areas.id)))
-    .where(isActiveSession)
     .prepare('select_command_snapshot'),
+);
+
+const selectSnapshot = defineBatch(
+  async (executor, requests: readonly (CommandSnapshotKey & { now: Date })[]) => {
+    const rows = await getSnapshotQuery(executor).execute({
+      requests: JSON.stringify(requests.map((request, index) => ({ index, ...request }))),
+    });
+    return requests.map((_request, index) => rows.find((row) => row.index === index));
+  },
 );
 
 /** Authenticates the session, and reads everything that a command's checks need, in one statement. */
@@ -69,10 +79,7 @@ export async function loadCommandSnapshot(
   { database, clock }: DatabaseContext,
   key: CommandSnapshotKey,
 ) {
-  const [row] = await getSnapshotQuery(database.pool).execute({
-    ...key,
-    now: clock.now().toISOString(),
-  });
+  const row = await selectSnapshot(database.commandPool, { now: clock.now(), ...key });
   if (!row) throw createSessionEndedError();
   return { key, ...row };
 }

@@ -24,19 +24,21 @@ export interface MergedState {
   guest_user_id: string | null;
 }
 
-/** Returns the UPDATE that takes `StateMergeParams` and returns a `MergedState`. */
-export function createStateMergeSql(condition = 'true'): string {
-  return `update devices set state = state || $state, state_version = state_version + 1
-    where id = $device_id and type = $device_type and gateway_address = $gateway_address
-      and deleted_at is null and $state::jsonb <> '{}' and ${condition}
-    returning id as device_id, state, state_version,
-      (select last_seen from device_heartbeats where device_id = devices.id),
-      (select guest_user_id from stays where room_id = devices.room_id and status = 'checked_in')`;
-}
+/** Merges each row of the relation `report`, whose columns are `StateMergeParams`. Returns `MergedState`. */
+export const MERGE_STATE_SQL = `update devices
+  set state = devices.state || report.state, state_version = state_version + 1
+  from report
+  where id = report.device_id and report.state <> '{}' and (type, devices.gateway_address, deleted_at)
+    is not distinct from (device_type, report.gateway_address, null)
+  returning device_id, devices.state, state_version,
+    (select last_seen from device_heartbeats where device_id = devices.id),
+    (select guest_user_id from stays where room_id = devices.room_id and status = 'checked_in')`;
 
 const mergeState = defineStatement<StateMergeParams, MergedState>(
   'merge_device_state',
-  createStateMergeSql(),
+  `with report (device_id, device_type, gateway_address, state) as (
+    values ($device_id::uuid, $device_type::device_type, $gateway_address, $state::jsonb)
+  ) ${MERGE_STATE_SQL}`,
 );
 
 export function createStateEvent(

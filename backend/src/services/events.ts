@@ -31,7 +31,12 @@ export interface RevocationEvent {
   credential_id: string;
 }
 
-export type ServerEvent = AppEvent | DispatchEvent | RevocationEvent;
+/** The sending instance failed to publish earlier events, so apps must refetch. */
+export interface ResyncEvent {
+  type: 'resync';
+}
+
+export type ServerEvent = AppEvent | DispatchEvent | RevocationEvent | ResyncEvent;
 
 export interface EventPublisher {
   /** Publishes the events of a committed write. A crash before delivery loses them. */

@@ -1,7 +1,7 @@
 import type { DeviceSummary, GuestArea, GuestStayResponse, Instant } from '@stayfob/contracts';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Executor } from '../database/Database';
-import { definePreparedQuery } from '../database/statements';
+import { memoizeByExecutor } from '../database/statements';
 import { areas } from '../models/Area';
 import { areaGrants } from '../models/AreaGrant';
 import { devices } from '../models/Device';
@@ -23,7 +23,7 @@ const deviceColumns = {
   last_seen: deviceHeartbeats.last_seen,
 };
 
-const getStayQuery = definePreparedQuery((executor) =>
+const getStayQuery = memoizeByExecutor((executor) =>
   executor
     .select({
       id: stays.id,
@@ -44,7 +44,7 @@ const getStayQuery = definePreparedQuery((executor) =>
     .prepare('select_checked_in_stay'),
 );
 
-const getRoomDevicesQuery = definePreparedQuery((executor) =>
+const getRoomDevicesQuery = memoizeByExecutor((executor) =>
   executor
     .select({ ...deviceColumns, state: devices.state, state_version: devices.state_version })
     .from(devices)
@@ -54,7 +54,7 @@ const getRoomDevicesQuery = definePreparedQuery((executor) =>
     .prepare('select_room_devices'),
 );
 
-const getAreasQuery = definePreparedQuery((executor) =>
+const getAreasQuery = memoizeByExecutor((executor) =>
   executor
     .select({
       area: {

@@ -6,11 +6,11 @@ import {
   type Role,
   type User,
 } from '@stayfob/contracts';
-import { and, eq, gt, ne, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, ne, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import jwt from 'jsonwebtoken';
 import { z } from 'zod';
 import type { Transaction } from '../database/Database';
-import { definePreparedQuery, getOnlyRow } from '../database/statements';
+import { memoizeByExecutor, getOnlyRow } from '../database/statements';
 import { sessions } from '../models/Session';
 import { users } from '../models/User';
 import { ApiError } from '../utils/ApiError';
@@ -34,17 +34,16 @@ export const callerColumns = {
   hotel_id: users.hotel_id,
 };
 
-export const isActiveSession = and(
-  eq(sessions.id, sql.placeholder('session_id')),
-  gt(sessions.expires_at, sql.placeholder('now')),
-);
+export function isActiveSession(id: SQLWrapper, now: SQLWrapper): SQL | undefined {
+  return and(eq(sessions.id, id), gt(sessions.expires_at, now));
+}
 
-const getCallerQuery = definePreparedQuery((executor) =>
+const getCallerQuery = memoizeByExecutor((executor) =>
   executor
     .select({ ...callerColumns, expires_at: sessions.expires_at })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.user_id))
-    .where(isActiveSession)
+    .where(isActiveSession(sql.placeholder('session_id'), sql.placeholder('now')))
     .prepare('select_caller'),
 );
 

@@ -1,5 +1,5 @@
 import type { Locale, ProfileUpdate, User } from '@stayfob/contracts';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { Executor, Transaction } from '../database/Database';
 import { getOnlyRow, updateRow } from '../database/statements';
 import { signInCodes } from '../models/SignInCode';
@@ -14,11 +14,13 @@ import {
   type Caller,
 } from './sessionService';
 
+const { last_unlock_at, ...userColumns } = getTableColumns(users);
+
 export async function findUserByEmail(
   executor: Executor,
   email: string,
 ): Promise<User | undefined> {
-  const [user] = await executor.select().from(users).where(eq(users.email, email));
+  const [user] = await executor.select(userColumns).from(users).where(eq(users.email, email));
   return user && { ...user, email };
 }
 
@@ -33,12 +35,14 @@ export async function upsertUser(
     .insert(users)
     .values({ email, locale, created_at: context.clock.now().toISOString() })
     .onConflictDoUpdate({ target: users.email, set: { email } })
-    .returning();
+    .returning(userColumns);
   return { ...getOnlyRow(rows), email };
 }
 
 export async function getProfile(executor: Executor, caller: Caller): Promise<User> {
-  const user = getOnlyRow(await executor.select().from(users).where(eq(users.id, caller.user_id)));
+  const user = getOnlyRow(
+    await executor.select(userColumns).from(users).where(eq(users.id, caller.user_id)),
+  );
   if (user.email === null) throw createSessionEndedError();
   return { ...user, email: user.email };
 }

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { createDailyHours, SECOND_MS } from '@stayfob/contracts';
 import type { TestSystem } from '../support/testSystem';
+import { getGroup, openTab, setVisibility } from './commonSteps';
 import { expect, expectNoAxeViolations, signIn, test } from './fixtures';
-import { getUnlockButton, openTab, setVisibility } from './guestActions';
-
-const getArea = (page: Page, name: string) => page.getByRole('group', { name });
+import { getUnlockButton } from './guestSteps';
 
 async function openAccessTab(page: Page, system: TestSystem, guest: { user: { email: string } }) {
   await signIn(page, system, guest.user.email);
@@ -32,10 +31,10 @@ test('opens the gym, shows its week and enables a floor (acceptance check 8)', a
   guest,
 }) => {
   await openAccessTab(page, system, guest);
-  await expect(getArea(page, 'Pool')).toContainText('Today 07:00–12:00, 14:00–21:00');
+  await expect(getGroup(page, 'Pool')).toContainText('Today 07:00–12:00, 14:00–21:00');
   await expectNoAxeViolations(page);
   await page.getByRole('button', { name: 'Open Gym' }).click();
-  await expect(getArea(page, 'Gym').getByRole('button', { name: 'Opened' })).toBeVisible();
+  await expect(getGroup(page, 'Gym').getByRole('button', { name: 'Opened' })).toBeVisible();
 
   await expect(page.getByRole('button', { name: /^Floor/ })).toHaveText(['1', '3Your floor', '5']);
   await page.getByRole('button', { name: 'Floor 5' }).click();
@@ -59,9 +58,9 @@ test('sends Open for a closed gym, which is denied and logged (acceptance check 
 }) => {
   await system.setTime('2027-06-11T23:00+02:00');
   await openAccessTab(page, system, guest);
-  await expect(getArea(page, 'Gym')).toContainText('Opens tomorrow 06:00');
+  await expect(getGroup(page, 'Gym')).toContainText('Opens tomorrow 06:00');
   await page.getByRole('button', { name: 'Open Gym' }).click();
-  await expect(getArea(page, 'Gym').getByRole('alert')).toContainText('Closed right now');
+  await expect(getGroup(page, 'Gym').getByRole('alert')).toContainText('Closed right now');
   expect((await hotel.staff.get('/access-events')).body.items).toMatchObject([
     { target_name: 'Gym', result: 'denied', reason: 'outside_hours' },
   ]);
@@ -79,9 +78,9 @@ test('follows changes of grants, floors and lift hours without a reload', async 
   const grantsPath = `/stays/${guest.stay.id}/grants`;
   await openAccessTab(page, system, guest);
   await staff.put(`${grantsPath}/${bar.id}`, { floors: null });
-  await expect(getArea(page, 'Rooftop bar')).toContainText('Opens at 17:00');
+  await expect(getGroup(page, 'Rooftop bar')).toContainText('Opens at 17:00');
   await staff.delete(`${grantsPath}/${pool.id}`);
-  await expect(getArea(page, 'Pool')).toBeHidden();
+  await expect(getGroup(page, 'Pool')).toBeHidden();
 
   const floors = Array.from({ length: 43 }, (_, index) => index - 2);
   await staff.put(`${grantsPath}/${lift.id}`, { floors });
@@ -109,10 +108,10 @@ test("scrolls a lift's result above the tab bar", async ({ page, system, guest }
   }).toPass({ timeout: 15_000 });
 });
 
-test('flips a row at closing time', async ({ page, system, guest }) => {
+test('updates a row at closing time', async ({ page, system, guest }) => {
   await openAccessTab(page, system, guest);
   await setTimeBefore(page, system, '2027-06-11T22:00+02:00');
-  await expect(getArea(page, 'Gym')).toContainText('Opens tomorrow 06:00');
+  await expect(getGroup(page, 'Gym')).toContainText('Opens tomorrow 06:00');
 });
 
 test('ends access while the screen is open', async ({ page, system, guest }) => {

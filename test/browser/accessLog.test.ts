@@ -1,6 +1,6 @@
 import { COMMAND_TIMEOUT_MS, DEFAULT_PAGE_SIZE } from '@stayfob/contracts';
+import { openTab } from './commonSteps';
 import { expect, expectNoAxeViolations, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
 
 test("lists the guest's own history by hotel day, live and paged", async ({
   page,

@@ -1,6 +1,4 @@
 import { ALL_DAY_INTERVAL, createDailyHours } from '@stayfob/contracts';
-import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
 import {
   confirmDeletion,
   fillFields,
@@ -8,10 +6,12 @@ import {
   getSheet,
   getTextField,
   goBack,
-  openArea,
+  openTab,
   saveSheet,
   selectOption,
-} from './propertySteps';
+} from './commonSteps';
+import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
+import { openArea } from './propertySteps';
 
 test.beforeEach(async ({ page, system, hotel }) => {
   await hotel.staff.post('/room-types', { name: 'Suite' });

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@stayfob/contracts';
+import { openTab } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { confirmCheckIn, findBooking, getCheckInButton, holdUnlock, openTab } from './guestActions';
+import { confirmCheckIn, findBooking, getCheckInButton, holdUnlock } from './guestSteps';
 
 test('takes a guest from first sign-in to check-out (acceptance checks 1, 2 and 9)', async ({
   page,

@@ -1,5 +1,5 @@
+import { OFFLINE_BANNER, openTab } from './commonSteps';
 import { expect, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
 
 test('disables the controls when access ends, and follows the automatic check-out', async ({
   page,
@@ -35,7 +35,7 @@ test('shows the cached stay offline, and a forced check-out after reconnecting',
   await expect(checkOutButton).toBeEnabled();
 
   await context.setOffline(true);
-  await expect(page.getByText('Offline – controls need a connection')).toBeVisible();
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await expect(page.getByRole('heading', { name: 'Room 305' })).toBeVisible();
   await expect(page.getByText('Floor 3')).toBeVisible();
   await expect(checkOutButton).toBeDisabled();

@@ -1,17 +1,13 @@
 import type { Route } from '@playwright/test';
+import { OFFLINE_BANNER, openTab, setVisibility, SOCKET_URL } from './commonSteps';
 import { expect, expectNoAxeViolations, signIn, test } from './fixtures';
 import {
   COMMAND_URL,
   getUnlockButton,
   holdUnlock,
-  openTab,
   recordCommandRequests,
-  setVisibility,
   startHold,
-} from './guestActions';
-
-const OFFLINE_BANNER = 'Offline – controls need a connection';
-const SOCKET_URL = /socket\.io/;
+} from './guestSteps';
 
 test('sends nothing when the network drops during the hold and returns (case A3)', async ({
   page,

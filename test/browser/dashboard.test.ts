@@ -2,9 +2,9 @@ import { COMMAND_TIMEOUT_MS, HEARTBEAT_TIMEOUT_MS, MINUTE_MS } from '@stayfob/co
 import { createHotel } from '../../backend/src/services/hotelService';
 import { addStaff } from '../../backend/src/services/staffService';
 import { SAMPLE_HOTEL } from '../../dev/seed/seedDatabase';
+import { getButton, goBack, openTab, SOCKET_URL } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
-import { addGym, addLift, addLock, addRoom, addRoomType, getButton, goBack } from './propertySteps';
+import { addGym, addLift, addLock, addRoom, addRoomType } from './propertySteps';
 
 test('updates each count live and opens the list behind it', async ({ page, system, hotel }) => {
   await signIn(page, system, hotel.staff.user.email);
@@ -58,7 +58,7 @@ test.describe('on a phone in America/Los_Angeles', () => {
     await system.setTime('2027-06-11T23:50+02:00');
     await page.clock.install();
     // Without a socket, only the polling interval can cause the refetch.
-    await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
+    await page.routeWebSocket(SOCKET_URL, (socket) => socket.close());
     await signIn(page, system, hotel.staff.user.email);
     await expect(getButton(page, 'Arrivals, Today: 1')).toBeVisible();
 

@@ -1,15 +1,15 @@
 import { UNLOCK_INTERVAL_MS } from '@stayfob/contracts';
-import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
 import {
   confirmDeletion,
   fillFields,
   getButton,
   getSheet,
   getTextField,
-  openRoom,
   saveSheet,
   selectOption,
-} from './propertySteps';
+} from './commonSteps';
+import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
+import { openRoom } from './propertySteps';
 
 test.beforeEach(async ({ page, system, hotel }) => {
   await signIn(page, system, hotel.staff.user.email);

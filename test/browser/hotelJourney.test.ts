@@ -8,19 +8,10 @@ import {
 import { PROJECT_DIRECTORY } from '../../dev/toolEnvironment';
 import { takeSentEmails } from '../support/outbox';
 import { createEmptyDatabase } from '../support/testDatabase';
+import { fillFields, getButton, goBack, openTab, submitSheet } from './commonSteps';
 import { test as baseTest, expect, signIn, startPreviewSystem } from './fixtures';
-import { confirmCheckIn, findBooking, holdUnlock, openTab } from './guestActions';
-import {
-  addGym,
-  addLift,
-  addLock,
-  addRoom,
-  addRoomType,
-  fillFields,
-  getButton,
-  goBack,
-} from './propertySteps';
-import { submitSheet } from './staySteps';
+import { confirmCheckIn, findBooking, holdUnlock } from './guestSteps';
+import { addGym, addLift, addLock, addRoom, addRoomType } from './propertySteps';
 
 const STAFF_EMAIL = 'front.desk@example.test';
 const GUEST_EMAIL = 'a.guest@example.test';

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
 import { findUserByEmail } from '../../backend/src/services/userService';
 import { requireSuccess } from '../support/apiClient';
+import { getButton, getSheet, goBack, openTab } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
 
 function pressButton(page: Page, name: string | RegExp) {
   return page.getByRole('button', { name }).click();
 }
 
 function pressSheetButton(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name }).click();
+  return getButton(getSheet(page), name).click();
 }
 
 test.describe('a guest', () => {
@@ -29,7 +29,7 @@ test.describe('a guest', () => {
 
     await page.getByRole('textbox', { name: 'Name' }).fill(' Ayşe Yıldız ');
     await pressSheetButton(page, 'Save');
-    await pressButton(page, 'Back');
+    await goBack(page);
     await expect(
       page.getByRole('button', { name: `Ayşe Yıldız ${guest.user.email}` }),
     ).toBeVisible();
@@ -54,14 +54,14 @@ test.describe('a guest', () => {
     }
   });
 
-  test('reads the privacy notice and signs out, which clears the phone', async ({
+  test('reads the privacy notice and signs out, which clears the storage', async ({
     page,
     guest,
   }) => {
     await expectNoAxeViolationsInBothThemes(page);
     await pressButton(page, 'Privacy');
     await expect(page.getByText('Removed when you sign out.')).toBeVisible();
-    await pressButton(page, 'Back');
+    await goBack(page);
     const readStorage = () => page.evaluate<string>('JSON.stringify(localStorage)');
     expect(await readStorage()).toContain(guest.user.email);
 
@@ -115,7 +115,7 @@ test('staff have the account settings without deletion', async ({ page, system, 
   await pressButton(page, /^Settings/);
   await pressButton(page, 'Privacy');
   await expect(page.getByRole('heading', { name: 'Who sees it' })).toBeVisible();
-  await pressButton(page, 'Back');
+  await goBack(page);
   await pressButton(page, hotel.staff.user.email);
   await expect(page.getByRole('button', { name: 'Sign out other phones' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Delete account' })).toBeHidden();

@@ -1,43 +1,5 @@
-import { expect, type Locator, type Page } from '@playwright/test';
-import { openTab } from './guestActions';
-
-export function getButton(parent: Page | Locator, name: string | RegExp) {
-  return parent.getByRole('button', { name, exact: true });
-}
-
-/** Returns the topmost sheet. */
-export function getSheet(page: Page) {
-  return page.getByRole('dialog').last();
-}
-
-export function getTextField(page: Page, name: string) {
-  return getSheet(page).getByRole('textbox', { name, exact: true });
-}
-
-export async function fillFields(page: Page, textByLabel: Record<string, string>) {
-  for (const [label, text] of Object.entries(textByLabel)) {
-    await getTextField(page, label).fill(text);
-  }
-}
-
-export function selectOption(page: Page, name: string) {
-  return page.getByRole('radio', { name, exact: true }).click();
-}
-
-export async function saveSheet(page: Page) {
-  await getButton(page, 'Save').click();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-export function goBack(page: Page) {
-  return getButton(page, 'Back').click();
-}
-
-/** Presses the delete button of the open form, and then that of its confirmation. */
-export async function confirmDeletion(page: Page, buttonName: string) {
-  await getButton(page, buttonName).click();
-  await getButton(page.getByRole('dialog', { name: /^Delete/ }), buttonName).click();
-}
+import type { Page } from '@playwright/test';
+import { fillFields, getButton, goBack, openTab, saveSheet, selectOption } from './commonSteps';
 
 export async function openRoom(page: Page, number: string) {
   await openTab(page, 'Rooms');

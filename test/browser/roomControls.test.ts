@@ -1,11 +1,9 @@
-import type { Page } from '@playwright/test';
 import { COMMAND_TIMEOUT_MS, HEARTBEAT_TIMEOUT_MS } from '@stayfob/contracts';
+import { getGroup, openTab } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab, recordCommandRequests } from './guestActions';
+import { recordCommandRequests } from './guestSteps';
 
 const SLIDER_THUMB_SIZE = 20;
-
-const getTile = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 test.beforeEach(async ({ page, system, guest }) => {
   await signIn(page, system, guest.user.email);
@@ -18,7 +16,7 @@ test('sends one command for a drag of 50 steps (case D1), and accepts arrow keys
   hotel,
 }) => {
   await hotel.gateway.reportState(hotel.room305.dimmer.gateway_address, { brightness: 0 });
-  const tile = getTile(page, 'Ceiling');
+  const tile = getGroup(page, 'Ceiling');
   await expect(tile).toContainText('On, 0%');
   const requests = recordCommandRequests(page);
   const slider = tile.getByRole('slider');
@@ -40,7 +38,7 @@ test('sends one command for a drag of 50 steps (case D1), and accepts arrow keys
 test('keeps the newer report when a slow refetch returns (case D2)', async ({ page, hotel }) => {
   const { id, gateway_address } = hotel.room305.dimmer;
   await hotel.gateway.reportState(gateway_address, { brightness: 20 });
-  await expect(getTile(page, 'Ceiling')).toContainText('On, 20%');
+  await expect(getGroup(page, 'Ceiling')).toContainText('On, 20%');
   // Only the response with the new name is delivered, so no later refetch can correct the tile.
   let deliverResponse: (() => Promise<void>) | undefined;
   await page.route('**/stay', async (route) => {
@@ -54,9 +52,9 @@ test('keeps the newer report when a slow refetch returns (case D2)', async ({ pa
   await expect.poll(() => deliverResponse).toBeDefined();
 
   await hotel.gateway.reportState(gateway_address, { brightness: 80 });
-  await expect(getTile(page, 'Ceiling')).toContainText('On, 80%');
+  await expect(getGroup(page, 'Ceiling')).toContainText('On, 80%');
   await deliverResponse!();
-  await expect(getTile(page, 'Chandelier')).toContainText('On, 80%');
+  await expect(getGroup(page, 'Chandelier')).toContainText('On, 80%');
 });
 
 test('sets the air-con in steps of 0.5 up to 30 °C (acceptance check 6, case D3)', async ({
@@ -65,7 +63,7 @@ test('sets the air-con in steps of 0.5 up to 30 °C (acceptance check 6, case D3
   guest,
 }) => {
   const { aircon } = hotel.room305;
-  const tile = getTile(page, 'Air conditioning');
+  const tile = getGroup(page, 'Air conditioning');
   const increaseButton = tile.getByRole('button', { name: 'Increase temperature' });
   await expect(tile).toContainText('Room is 23.5 °C');
   await increaseButton.click();
@@ -96,7 +94,7 @@ test('sets the air-con in steps of 0.5 up to 30 °C (acceptance check 6, case D3
 });
 
 test('closes, stops, positions and opens the curtain', async ({ page, hotel }) => {
-  const tile = getTile(page, 'Window');
+  const tile = getGroup(page, 'Window');
   await tile.getByRole('button', { name: 'Close' }).click();
   await expect(tile).toContainText('Closed');
   await tile.getByRole('button', { name: 'Stop' }).click();
@@ -118,7 +116,7 @@ test('keeps the reported state while a command is pending and after its timeout'
   hotel,
 }) => {
   await hotel.gateway.setMode(hotel.room305.dimmer.gateway_address, 'silent');
-  const tile = getTile(page, 'Ceiling');
+  const tile = getGroup(page, 'Ceiling');
   await tile.getByRole('slider').click();
   await expect(tile.getByRole('progressbar', { name: 'Sending…' })).toBeVisible();
   await expect(tile).toContainText('On, 60%');
@@ -136,7 +134,7 @@ test('marks and disables a tile after 180 s without a heartbeat (acceptance chec
   hotel,
 }) => {
   const { gateway_address } = hotel.room305.dimmer;
-  const tile = getTile(page, 'Ceiling');
+  const tile = getGroup(page, 'Ceiling');
   await hotel.gateway.setMode(gateway_address, 'offline');
   await system.advanceTime(HEARTBEAT_TIMEOUT_MS);
   await expect(tile.getByText('Offline')).toBeVisible();

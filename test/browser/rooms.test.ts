@@ -1,7 +1,5 @@
 import { rooms } from '../../backend/src/models/Room';
 import { createTestHotel } from '../support/testHotel';
-import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
 import {
   confirmDeletion,
   fillFields,
@@ -9,10 +7,13 @@ import {
   getSheet,
   getTextField,
   goBack,
-  openRoom,
+  OFFLINE_BANNER,
+  openTab,
   saveSheet,
   selectOption,
-} from './propertySteps';
+} from './commonSteps';
+import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
+import { openRoom } from './propertySteps';
 
 const ROOM_ROW_NAME = /^Room \d/;
 
@@ -130,7 +131,7 @@ test('offers Retry after a failed load, and keeps the list and the input while o
   await expect(getButton(page, ROOM_ROW_NAME)).toHaveCount(2);
 
   await context.setOffline(true);
-  await expect(page.getByText('Offline – controls need a connection').last()).toBeVisible();
+  await expect(page.getByText(OFFLINE_BANNER).last()).toBeVisible();
   await expect(getButton(page, ROOM_ROW_NAME)).toHaveCount(2);
   await getButton(page, 'New room').click();
   await fillFields(page, { 'Room number': '501', Floor: '5' });

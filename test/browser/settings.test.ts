@@ -1,13 +1,13 @@
-import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
 import {
   confirmDeletion,
   fillFields,
   getButton,
   getSheet,
-  openRoomTypes,
   saveSheet,
   selectOption,
-} from './propertySteps';
+} from './commonSteps';
+import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
+import { openRoomTypes } from './propertySteps';
 
 test('edits the hotel settings without Intl.supportedValuesOf', async ({ page, system, hotel }) => {
   await page.addInitScript('delete Intl.supportedValuesOf');

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { OFFLINE_BANNER } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, openApp, signIn, test } from './fixtures';
 
 const EMAIL = 'new.guest@example.test';
@@ -47,7 +48,7 @@ test('shows the offline banner and keeps the address while the server is unreach
   await emailInput.fill(EMAIL);
   await page.route(`${system.url}/**`, (route) => route.abort());
   await page.getByRole('button', { name: 'Send code' }).click();
-  await expect(banner).toHaveText('Offline – controls need a connection');
+  await expect(banner).toHaveText(OFFLINE_BANNER);
   await expect(emailInput).toHaveValue(EMAIL);
   await expectNoAxeViolationsInBothThemes(page);
 

@@ -1,7 +1,18 @@
 import { getFloorsByArea } from '../support/apiQueries';
+import {
+  expectRefusal,
+  fillFields,
+  fillSelectField,
+  getButton,
+  getSheet,
+  goBack,
+  OFFLINE_BANNER,
+  saveSheet,
+  selectOption,
+  submitSheet,
+} from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { fillFields, getButton, getSheet, goBack, saveSheet, selectOption } from './propertySteps';
-import { chooseOption, expectRefusal, getStayRows, openStay, submitSheet } from './staySteps';
+import { getStayRows, openStay } from './staySteps';
 
 test.use({ timezoneId: 'America/New_York' });
 
@@ -15,11 +26,11 @@ test('assigns a room to a booked stay, releases it, and cancels the stay', async
   await openStay(page);
   await expect(getButton(page, 'Force check-out')).toHaveCount(0);
   await getButton(page, 'Assign room').click();
-  await chooseOption(page, 'New room', 'Room 412');
+  await fillSelectField(page, 'New room', 'Room 412');
   await submitSheet(page, 'Assign room');
   await expect(page.getByText('Room assigned at check-in')).toHaveCount(0);
   await getButton(page, 'Move room').click();
-  await chooseOption(page, 'New room', 'Any free room');
+  await fillSelectField(page, 'New room', 'Any free room');
   await submitSheet(page, 'Move room');
   await expect(page.getByText('Room assigned at check-in')).toBeVisible();
 
@@ -116,7 +127,7 @@ test('shows the defaults before check-in, and changes grants and lift floors', a
   await expect(page.getByRole('alert')).toContainText('No connection.');
   await expect(getSwitch('Gym')).toBeChecked();
   await context.setOffline(true);
-  await expect(page.getByText('Offline – controls need a connection')).toBeVisible();
+  await expect(page.getByText(OFFLINE_BANNER)).toBeVisible();
   await expect(getSwitch('Gym')).toBeDisabled();
   await expect(page.getByText(guest.stay.booking_code)).toBeVisible();
 });

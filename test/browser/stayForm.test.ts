@@ -2,10 +2,20 @@ import { createHotel } from '../../backend/src/services/hotelService';
 import { addStaff } from '../../backend/src/services/staffService';
 import { SAMPLE_HOTEL } from '../../dev/seed/seedDatabase';
 import { takeSentEmails } from '../support/outbox';
+import {
+  expectRefusal,
+  fillFields,
+  fillSelectField,
+  getButton,
+  getSheet,
+  getTextField,
+  goBack,
+  openTab,
+  saveSheet,
+  submitSheet,
+} from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
-import { fillFields, getButton, getSheet, getTextField, goBack, saveSheet } from './propertySteps';
-import { chooseOption, expectRefusal, getStayRows, openStay, submitSheet } from './staySteps';
+import { getStayRows, openStay } from './staySteps';
 
 // The phone's date is 12 June while the hotel's is 11 June.
 test.use({ timezoneId: 'Pacific/Auckland', permissions: ['clipboard-read', 'clipboard-write'] });
@@ -41,8 +51,8 @@ test('creates a stay, and keeps the input after invalid fields, an overlap and a
 
   await endDate.fill('2027-06-17');
   await getButton(page, 'Increase Guests').click();
-  await chooseOption(page, 'Fixed room (optional)', 'Room 305');
-  await chooseOption(page, 'E-mail language', 'Deutsch');
+  await fillSelectField(page, 'Fixed room (optional)', 'Room 305');
+  await fillSelectField(page, 'E-mail language', 'Deutsch');
   await expectRefusal(
     page,
     'Create stay',
@@ -107,7 +117,7 @@ test('sends only changed fields, and issues a new code for a new e-mail address'
 
   await getButton(page, 'Edit stay').click();
   await fillFields(page, { 'Guest e-mail': 'b.guest@example.test' });
-  await chooseOption(page, 'E-mail language', 'Français');
+  await fillSelectField(page, 'E-mail language', 'Français');
   expect(await saveChanges()).toEqual({ guest_email: 'b.guest@example.test', locale: 'fr' });
   await expect(page.getByText('A new booking code and QR code are being e-mailed')).toBeVisible();
   const { booking_code } = (await hotel.staff.get(`/stays/${stay.id}`)).body;
@@ -153,7 +163,7 @@ test('extends a checked-in stay and moves its room, naming each refusal (case C1
 
   await getButton(page, 'Move room').click();
   await expectRefusal(page, 'Move room', 'This field is required');
-  await chooseOption(page, 'New room', 'Room 412');
+  await fillSelectField(page, 'New room', 'Room 412');
   await expectRefusal(
     page,
     'Move room',

@@ -1,7 +1,6 @@
 import { DEFAULT_PAGE_SIZE } from '@stayfob/contracts';
+import { getButton, goBack, openTab, selectOption } from './commonSteps';
 import { expect, expectNoAxeViolationsInBothThemes, signIn, test } from './fixtures';
-import { openTab } from './guestActions';
-import { getButton, goBack, selectOption } from './propertySteps';
 import { getStayRows } from './staySteps';
 
 test('shows the loading, error and empty states, then lists, filters and searches stays live', async ({

@@ -1,12 +1,7 @@
 import { COMMAND_TIMEOUT_MS, HEARTBEAT_TIMEOUT_MS } from '@stayfob/contracts';
+import { openTab } from './commonSteps';
 import { expect, expectNoAxeViolations, signIn, test } from './fixtures';
-import {
-  COMMAND_URL,
-  getUnlockButton,
-  holdUnlock,
-  openTab,
-  recordCommandRequests,
-} from './guestActions';
+import { COMMAND_URL, getUnlockButton, holdUnlock, recordCommandRequests } from './guestSteps';
 
 test.beforeEach(async ({ page, system, guest }) => {
   await signIn(page, system, guest.user.email);

@@ -6,10 +6,6 @@ export function getUnlockButton(page: Page) {
   return page.getByRole('button', { name: 'Unlock door' });
 }
 
-export function openTab(page: Page, name: string) {
-  return page.getByRole('tab', { name, exact: true }).click();
-}
-
 export async function startHold(page: Page) {
   await expect(getUnlockButton(page)).toBeEnabled();
   await getUnlockButton(page).hover();
@@ -29,14 +25,6 @@ export function recordCommandRequests(page: Page) {
     if (request.url().endsWith('/commands')) bodies.push(request.postDataJSON());
   });
   return bodies;
-}
-
-/** Sets the page's visibility, from which react-native-web derives AppState. */
-export function setVisibility(page: Page, state: 'visible' | 'hidden') {
-  return page.evaluate(`
-    Object.defineProperty(document, 'visibilityState', { value: '${state}', configurable: true });
-    document.dispatchEvent(new Event('visibilitychange'));
-  `);
 }
 
 export async function findBooking(page: Page, bookingCode: string, surname: string) {

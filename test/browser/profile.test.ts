@@ -74,6 +74,22 @@ test.describe('a guest', () => {
     expect((await guest.get('/me')).status).toBe(200);
   });
 
+  test('signs out offline, with a text that applies to this phone only', async ({
+    page,
+    context,
+  }) => {
+    await context.setOffline(true);
+    await pressButton(page, 'Sign out');
+    await expect(getSheet(page)).toContainText('This phone opens no doors until you sign in again');
+    await pressSheetButton(page, 'Sign out');
+    await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+
+    await context.setOffline(false);
+    await page.reload();
+    await expect(page.getByText('Use the address on your booking.')).toBeVisible();
+  });
+
   test('signs out other phones and stays signed in', async ({ page, browser, system, guest }) => {
     const otherPage = await browser.newPage();
     await signIn(otherPage, system, guest.user.email);

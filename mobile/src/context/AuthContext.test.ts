@@ -9,9 +9,10 @@ import {
   type FakeBackend,
 } from '../../test/fakeBackend';
 import { FakeSocket } from '../../test/FakeSocket';
-import { guestUser } from '../../test/records';
+import { createGuestStay, guestUser, SERVER_TIME } from '../../test/records';
 import { renderHookWithBackend } from '../../test/renderWithBackend';
 import { hotelApi } from '../api/hotelApi';
+import { useCheckIn } from '../hooks/useGuestStayMutations';
 import { guestStayQuery } from '../queries/guestStayQuery';
 import { CACHE_STORAGE_KEY } from '../queries/persistence';
 import { queryKeys } from '../queries/queryKeys';
@@ -22,7 +23,7 @@ jest.useFakeTimers();
 async function launchApp(backend: FakeBackend) {
   backend.api.setRoute('POST /auth/session', () => ({ token: 'token-2', user: guestUser }));
   const { result, unmount } = await renderHookWithBackend(
-    () => ({ ...useAuth(), queryClient: useQueryClient() }),
+    () => ({ ...useAuth(), queryClient: useQueryClient(), checkIn: useCheckIn('stay-1').mutate }),
     backend,
   );
   const signIn = async () => {
@@ -138,4 +139,28 @@ test('discards the cached stay of a session whose token was lost', async () => {
   const { signIn, getCachedStay } = await launchApp(backend);
   await signIn();
   expect(getCachedStay()).toBeUndefined();
+});
+
+test('does not cache a check-in response that arrives after the sign-out', async () => {
+  const backend = await createFakeBackend({ stay: null });
+  const { result, getCachedStay } = await launchApp(backend);
+  const response = { stay: createGuestStay(), server_time: SERVER_TIME };
+  backend.api.setRoute(
+    'POST /stays/:id/checkin',
+    () => new Promise((resolve) => setTimeout(resolve, 1000, response)),
+  );
+  act(() =>
+    result.current.checkIn({
+      booking_code: 'ABCD2345',
+      surname: 'Test',
+      guests: 1,
+      terms_accepted: true,
+    }),
+  );
+  await advanceTime(10);
+  await act(() => result.current.signOut());
+  await advanceTime(1000);
+  expect(backend.api.getRequests('POST /stays/:id/checkin')).toHaveLength(1);
+  expect(getCachedStay()).toBeUndefined();
+  expect((await readPersistedState()).queryKeys).toEqual([]);
 });

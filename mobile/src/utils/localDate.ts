@@ -1,4 +1,9 @@
 import { DAY_MS, type Instant, type LocalDate, type LocalTime } from '@stayfob/contracts';
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { addDays as addCalendarDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { getDateTimeFormat } from './dateTimeFormat';
 
 /** An ISO 8601 instant or epoch milliseconds. */
@@ -15,7 +20,10 @@ export function getLocalDate(instant: InstantInput, timeZone: string): LocalDate
   return format.format(new Date(instant)).split('/').reverse().join('-');
 }
 
-/** Returns the wall-clock time of `instant` in `timeZone`. */
+/**
+ * Returns the wall-clock time of `instant` in `timeZone`. It uses Intl, because date-fns-tz is an hour
+ * off inside the device's own daylight-saving gap.
+ */
 export function getLocalTime(instant: InstantInput, timeZone: string): LocalTime {
   const format = getDateTimeFormat('en', timeZone, {
     hour: '2-digit',
@@ -25,19 +33,13 @@ export function getLocalTime(instant: InstantInput, timeZone: string): LocalTime
   return format.format(new Date(instant));
 }
 
-// Date.parse reads a date without a time as UTC, where every day has 24 hours.
 export function addDays(date: LocalDate, dayCount: number): LocalDate {
-  return getLocalDate(Date.parse(date) + dayCount * DAY_MS, 'UTC');
+  return lightFormat(addCalendarDays(parseISO(date), dayCount), 'yyyy-MM-dd');
 }
 
 /** Returns `end` minus `start` in days, which for a stay is its number of nights. */
 export function countDays(start: LocalDate, end: LocalDate): number {
-  return (Date.parse(end) - Date.parse(start)) / DAY_MS;
-}
-
-/** Returns the wall clock of `timeZone` at `time`, in epoch milliseconds as if it were UTC. */
-function getWallTime(time: number, timeZone: string): number {
-  return Date.parse(`${getLocalDate(time, timeZone)}T${getLocalTime(time, timeZone)}:00Z`);
+  return differenceInCalendarDays(parseISO(end), parseISO(start));
 }
 
 /**
@@ -49,10 +51,15 @@ export function findInstant(
   time: LocalTime,
   timeZone: string,
 ): Instant | undefined {
-  const wallTime = Date.parse(`${date}T${time}:00Z`);
-  // The UTC offset at the result equals that of the previous or of the next day.
-  const match = [wallTime - DAY_MS, wallTime + DAY_MS]
-    .map((sampleTime) => wallTime - (getWallTime(sampleTime, timeZone) - sampleTime))
-    .find((candidate) => getWallTime(candidate, timeZone) === wallTime);
+  const wallTime = `${date}T${time}:00`;
+  // The UTC offset at the result equals that of the previous or of the next day. `fromZonedTime` would
+  // resolve a repeated time by the device's time zone.
+  const match = [-DAY_MS, DAY_MS]
+    .map((shiftMs) => formatInTimeZone(Date.parse(`${wallTime}Z`) + shiftMs, timeZone, 'xxx'))
+    .map((utcOffset) => Date.parse(wallTime + utcOffset))
+    .find(
+      (candidate) =>
+        getLocalDate(candidate, timeZone) === date && getLocalTime(candidate, timeZone) === time,
+    );
   return match === undefined ? undefined : new Date(match).toISOString();
 }

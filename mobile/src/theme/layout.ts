@@ -33,4 +33,10 @@ export const columnStyle = {
   paddingHorizontal: spacing.gutter,
 } as const satisfies ViewStyle;
 
+/**
+ * For a flexible child of a wrapping row: the row wraps before the child's longest word or input is
+ * cut. Yoga has no content-based minimum, so on iOS and Android the row also needs `fontScale`.
+ */
+export const minContentStyle = { minWidth: 'auto', maxWidth: '100%' } as const satisfies ViewStyle;
+
 export const floatingShadow = { boxShadow: '0 6px 20px #0A151429' } as const satisfies ViewStyle;

@@ -1,16 +1,17 @@
 import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
-import { spacing } from '../../theme';
+import { minContentStyle, spacing } from '../../theme';
 
 const MIN_COLUMN_WIDTH = 128;
 
-/** Two columns of equal width, or one if the font scale leaves too little width for two. */
+/** Two columns of equal width, or one if their content does not fit side by side. */
 export function Columns({ children }: Pick<ViewProps, 'children'>) {
-  const minWidth = MIN_COLUMN_WIDTH * Math.min(useWindowDimensions().fontScale, 2);
+  const { fontScale } = useWindowDimensions();
+  const scaledStyle = fontScale > 1 && { minWidth: MIN_COLUMN_WIDTH * Math.min(fontScale, 2) };
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => (
-        <View style={[styles.cell, { minWidth }]}>{child}</View>
+        <View style={[styles.cell, scaledStyle]}>{child}</View>
       ))}
     </View>
   );
@@ -18,5 +19,5 @@ export function Columns({ children }: Pick<ViewProps, 'children'>) {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexBasis: '40%', flexGrow: 1 },
+  cell: { ...minContentStyle, flexBasis: '40%', flexGrow: 1 },
 });

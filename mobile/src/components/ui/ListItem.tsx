@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { sizes, spacing, type ColorName } from '../../theme';
+import { minContentStyle, sizes, spacing, type ColorName } from '../../theme';
 import { Icon } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ export const STACKED_FONT_SCALE = 1.4;
 /** In a narrower window the text takes the space of the decorative icon. */
 const MIN_ICON_WINDOW_WIDTH = 350;
 
-export interface ListItemProps extends Omit<TouchableProps, 'children' | 'style'> {
+interface ListItemProps extends Omit<TouchableProps, 'children' | 'style'> {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
@@ -108,7 +108,7 @@ export function ListItem({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
   main: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -116,10 +116,10 @@ const styles = StyleSheet.create({
     minHeight: sizes.row,
     paddingVertical: spacing.sm,
   },
-  flexible: { flex: 1 },
+  flexible: { ...minContentStyle, flex: 1 },
   texts: { flex: 1 },
   value: { maxWidth: '50%', fontVariant: ['tabular-nums'] },
-  action: { maxWidth: '62%' },
+  action: { maxWidth: '62%', paddingVertical: spacing.xs },
   stackedTrailing: { alignItems: 'flex-start', gap: spacing.xxs },
   stackedAction: { alignItems: 'flex-start', paddingBottom: spacing.sm },
 });

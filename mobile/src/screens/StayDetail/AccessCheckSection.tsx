@@ -1,9 +1,9 @@
-import { dateSchema, isTimeOfDay, type Hotel, type Stay } from '@stayfob/contracts';
+import { dateSchema, isTimeOfDay, type Stay } from '@stayfob/contracts';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { DateTimeField, Heading, Notice, SegmentedControl } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { spacing } from '../../theme';
+import { minContentStyle, spacing } from '../../theme';
 import { findInstant, getLocalDate, getLocalTime } from '../../utils/localDate';
 import { serverClock } from '../../utils/serverClock';
 import { AccessCheckResult } from './AccessCheckResult';
@@ -13,18 +13,17 @@ type LocalDateTime = Record<'date' | 'time', string>;
 /** At a font scale of 1. The fields wrap onto two lines if both do not fit. */
 const FIELD_WIDTHS = { date: 180, time: 130 };
 
-export function AccessCheckSection({ stay, hotel }: { stay: Stay; hotel: Hotel }) {
+export function AccessCheckSection({ stay, timeZone }: { stay: Stay; timeZone: string }) {
   const { t } = useTranslation();
-  const { timezone } = hotel;
   // Undefined selects the current time.
   const [selection, setSelection] = useState<LocalDateTime>();
   const isComplete =
     selection && dateSchema.safeParse(selection.date).success && isTimeOfDay(selection.time);
-  const at = isComplete ? findInstant(selection.date, selection.time, timezone) : undefined;
+  const at = isComplete ? findInstant(selection.date, selection.time, timeZone) : undefined;
 
   function changeMode(mode: 'now' | 'custom') {
     const now = serverClock.getTime();
-    const currentTime = { date: getLocalDate(now, timezone), time: getLocalTime(now, timezone) };
+    const currentTime = { date: getLocalDate(now, timeZone), time: getLocalTime(now, timeZone) };
     setSelection(mode === 'now' ? undefined : (selection ?? currentTime));
   }
 
@@ -47,7 +46,7 @@ export function AccessCheckSection({ stay, hotel }: { stay: Stay; hotel: Hotel }
           message={t(isComplete ? 'staffStays.check.skippedTime' : 'staffStays.check.incomplete')}
         />
       ) : (
-        <AccessCheckResult stay={stay} at={at} timeZone={timezone} />
+        <AccessCheckResult stay={stay} at={at} timeZone={timeZone} />
       )}
     </>
   );
@@ -79,5 +78,5 @@ function DateTimeFields({ selection, onChange }: DateTimeFieldsProps) {
 
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  field: { flexGrow: 1, flexShrink: 1 },
+  field: { ...minContentStyle, flexGrow: 1, flexShrink: 1 },
 });

@@ -51,7 +51,9 @@ export function StayDetailScreen({ route }: StackScreenProps<'StayDetail'>) {
                   onAction={isEditable ? setAction : undefined}
                 />
                 {isEditable && <GrantSection stay={stay} />}
-                {stay.status === 'checked_in' && <AccessCheckSection stay={stay} hotel={hotel} />}
+                {stay.status === 'checked_in' && (
+                  <AccessCheckSection stay={stay} timeZone={hotel.timezone} />
+                )}
                 <StayActions stay={stay} onAction={setAction} />
               </>
             )

@@ -3,7 +3,6 @@ import {
   type ErrorBody,
   type ErrorDetail,
   type Reason,
-  type ValidationIssue,
 } from '@stayfob/contracts';
 
 /** `network`: the API sent no response, so the request may or may not have taken effect. */
@@ -13,13 +12,11 @@ export type ApiErrorReason = Reason | 'network';
 export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly reason: ApiErrorReason;
-  readonly issues: ValidationIssue[];
   readonly detail: ErrorDetail | undefined;
 
   constructor(body: Omit<ErrorBody, 'reason'> & { reason: ApiErrorReason }) {
     super(body.message);
     this.reason = body.reason;
-    this.issues = body.issues ?? [];
     this.detail = body.detail;
   }
 

@@ -3,7 +3,6 @@ import { apiClient } from './apiClient';
 
 export const devicesApi = {
   listDevices: (query: DeviceQuery) => apiClient.get<List<Device>>('/devices', query),
-  getDevice: (deviceId: string) => apiClient.get<Device>(`/devices/${deviceId}`),
   createDevice: (device: DeviceCreate) => apiClient.post<Device>('/devices', device),
   updateDevice: (deviceId: string, update: DeviceUpdate) =>
     apiClient.patch<Device>(`/devices/${deviceId}`, update),

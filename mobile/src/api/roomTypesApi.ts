@@ -3,7 +3,6 @@ import { apiClient } from './apiClient';
 
 export const roomTypesApi = {
   listRoomTypes: () => apiClient.get<List<RoomType>>('/room-types'),
-  getRoomType: (roomTypeId: string) => apiClient.get<RoomType>(`/room-types/${roomTypeId}`),
   createRoomType: (roomType: RoomTypeCreate) => apiClient.post<RoomType>('/room-types', roomType),
   updateRoomType: (roomTypeId: string, update: RoomTypeUpdate) =>
     apiClient.patch<RoomType>(`/room-types/${roomTypeId}`, update),

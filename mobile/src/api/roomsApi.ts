@@ -1,8 +1,8 @@
-import type { List, Room, RoomCreate, RoomQuery, RoomUpdate } from '@stayfob/contracts';
+import type { List, Room, RoomCreate, RoomUpdate } from '@stayfob/contracts';
 import { apiClient } from './apiClient';
 
 export const roomsApi = {
-  listRooms: (query: RoomQuery) => apiClient.get<List<Room>>('/rooms', query),
+  listRooms: () => apiClient.get<List<Room>>('/rooms'),
   getRoom: (roomId: string) => apiClient.get<Room>(`/rooms/${roomId}`),
   createRoom: (room: RoomCreate) => apiClient.post<Room>('/rooms', room),
   updateRoom: (roomId: string, update: RoomUpdate) =>

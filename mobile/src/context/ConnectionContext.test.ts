@@ -12,7 +12,7 @@ import { FakeSocket } from '../../test/FakeSocket';
 import { staffUser } from '../../test/records';
 import { renderHookWithBackend } from '../../test/renderWithBackend';
 import { guestStayQuery } from '../queries/guestStayQuery';
-import { createRoomsQuery } from '../queries/staffQueries';
+import { roomsQuery } from '../queries/staffQueries';
 import { useConnection } from './ConnectionContext';
 
 const WIFI = { type: 'wifi', isConnected: true, isInternetReachable: true };
@@ -127,7 +127,7 @@ test("refetches the stay at the gym's closing time on the server's clock", async
 test('answers a burst of staff events with one immediate and one trailing refetch', async () => {
   const backend = await createFakeBackend({ user: staffUser });
   backend.api.setRoute('GET /rooms', () => ({ items: [] }));
-  await renderHookWithBackend(() => useQuery(createRoomsQuery()), backend);
+  await renderHookWithBackend(() => useQuery(roomsQuery), backend);
   const launchRequestCount = backend.api.getRequests('GET /rooms').length;
   for (let index = 0; index < 20; index++) {
     deliverEvent('stay:update');

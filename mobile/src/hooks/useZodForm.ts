@@ -1,4 +1,5 @@
 import { toNestErrors } from '@hookform/resolvers';
+import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldError, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useTranslation } from '../context/LanguageContext';
@@ -13,7 +14,8 @@ export function useZodForm<Values extends FieldValues, Output>(
   defaultValues: DefaultValues<NoInfer<Values>>,
 ) {
   const { t } = useTranslation();
-  return useForm<Values, unknown, Output>({
+  const [initialOutput] = useState(() => schema.safeParse(defaultValues).data);
+  const form = useForm<Values, unknown, Output>({
     defaultValues,
     resolver: (values, _context, options) => {
       const result = schema.safeParse(values, { reportInput: true });
@@ -28,4 +30,10 @@ export function useZodForm<Values extends FieldValues, Output>(
       return { values: {}, errors: toNestErrors(errorsByPath, options) };
     },
   });
+
+  return {
+    ...form,
+    /** The parsed `defaultValues` of the first render, or undefined if they are invalid. */
+    initialOutput,
+  };
 }

@@ -1,4 +1,4 @@
-import type { Locale } from '@stayfob/contracts';
+import { LOCALES, type Locale } from '@stayfob/contracts';
 import { I18n } from 'i18n-js';
 import { de } from './de';
 import { en } from './en';
@@ -22,6 +22,8 @@ export const LANGUAGE_NAMES: Record<Locale, string> = {
   es: 'Español',
   tr: 'Türkçe',
 };
+
+export const LANGUAGE_OPTIONS = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export const TRANSLATIONS: Record<Locale, Translations> = { en, de, fr, es, tr };
 

@@ -1,4 +1,4 @@
-import type { DeviceQuery, Instant, List, RoomQuery, StayQueryInput } from '@stayfob/contracts';
+import type { DeviceQuery, Instant, List, StayQueryInput } from '@stayfob/contracts';
 import { queryOptions } from '@tanstack/react-query';
 import { areasApi } from '../api/areasApi';
 import { dashboardApi } from '../api/dashboardApi';
@@ -38,11 +38,10 @@ export const roomTypesQuery = queryOptions({
   queryFn: () => roomTypesApi.listRoomTypes().then(selectItems),
 });
 
-export const createRoomsQuery = (filter: RoomQuery = {}) =>
-  queryOptions({
-    queryKey: [...queryKeys.rooms, 'list', filter],
-    queryFn: () => roomsApi.listRooms(filter).then(selectItems),
-  });
+export const roomsQuery = queryOptions({
+  queryKey: [...queryKeys.rooms, 'list'],
+  queryFn: () => roomsApi.listRooms().then(selectItems),
+});
 
 export const createRoomQuery = (roomId: string) =>
   queryOptions({

@@ -1,6 +1,6 @@
 import type { DeviceStateEvent, DeviceSummary } from '@stayfob/contracts';
 
-export type DeviceStatus = Pick<DeviceSummary, 'online' | 'state' | 'state_version'>;
+type DeviceStatus = Pick<DeviceSummary, 'online' | 'state' | 'state_version'>;
 
 /**
  * The newest known status of each device, merged from responses and `device:state` events. It is

@@ -20,7 +20,7 @@ const SERVER_MARGIN_MS = 1.5 * SECOND_MS;
 const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const POLL_TIMEOUT_MS = 3 * SECOND_MS;
 
-export interface CommandSubmission {
+interface CommandSubmission {
   id: string;
   action: CommandAction;
   params: CommandParams;

@@ -6,7 +6,7 @@ export const typography = {
   /** The room number. */
   display: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 68, lineHeight: 76 },
   title: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 28, lineHeight: 34 },
-  /** Code digits, floor buttons and stepper values. */
+  /** Code digits and stepper values. */
   figure: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 24, lineHeight: 30 },
   heading: { fontFamily: DISPLAY_FONT_FAMILY, fontSize: 20, lineHeight: 26 },
   body: { fontSize: 17, lineHeight: 22 },

@@ -38,9 +38,9 @@ export function createCalendarFormatter({ t, locale }: Translator) {
       const key = RELATIVE_DAY_KEYS.get(countDays(today, date));
       return key ? t(key) : formatDate(date);
     },
-    /** "Friday" or "Fri" */
-    formatWeekday: (weekday: Weekday, width: 'long' | 'short' = 'long') =>
-      formatWithOptions(addDays(REFERENCE_SUNDAY, Number(weekday)), { weekday: width }),
+    /** "Friday" */
+    formatWeekday: (weekday: Weekday) =>
+      formatWithOptions(addDays(REFERENCE_SUNDAY, Number(weekday)), { weekday: 'long' }),
     /** "24 seconds", "15 minutes" or "3 hours", rounded up. */
     formatDuration: (seconds: number) => {
       if (seconds < 60) return t('common.seconds', { count: Math.ceil(seconds) });
@@ -52,7 +52,6 @@ export function createCalendarFormatter({ t, locale }: Translator) {
   };
 }
 
-/** Uses Intl, because date-fns-tz is an hour off inside the device's own daylight-saving gap. */
 export function createDateFormatter(translator: Translator, timeZone: string) {
   const calendar = createCalendarFormatter(translator);
   const formatTime = (instant: InstantInput) => getLocalTime(instant, timeZone);
@@ -70,5 +69,3 @@ export function createDateFormatter(translator: Translator, timeZone: string) {
       `${calendar.formatDate(getLocalDate(instant, timeZone))}, ${formatTime(instant)}`,
   };
 }
-
-export type DateFormatter = ReturnType<typeof createDateFormatter>;

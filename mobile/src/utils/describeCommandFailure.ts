@@ -21,7 +21,7 @@ export function findGatewayErrorCode(gatewayError: string | null): GatewayErrorC
   return GATEWAY_ERROR_CODES.find((code) => code === gatewayError);
 }
 
-/** Returns `message` as one text, for a toast or an announcement. */
+/** Returns `message` as one text, for an announcement. */
 export function joinMessage({ title, hint }: CommandMessage): string {
   return hint ? `${title}. ${hint}.` : title;
 }

@@ -1,7 +1,7 @@
 import { floorSchema, normalizeFloors } from '@stayfob/contracts';
 import { formatFloor } from './formatFloor';
 
-export type FloorListResult =
+type FloorListResult =
   | { floors: number[] }
   /** `fragment` is the first rejected part of the text. */
   | { error: 'syntax' | 'range' | 'ambiguous'; fragment: string };
@@ -50,6 +50,12 @@ export function parseFloorList(text: string): FloorListResult {
     }
   }
   return { floors: normalizeFloors(floors) };
+}
+
+/** For `z.preprocess`. Rejected text stays a string, for which the schema reports an issue. */
+export function preprocessFloorList(text: string): number[] | string {
+  const result = parseFloorList(text);
+  return 'floors' in result ? result.floors : text;
 }
 
 /** Returns ascending `floors` as "−2…5, 7, 10–12", which `parseFloorList` accepts. */

@@ -14,7 +14,7 @@ import { countDays, getLocalDate, getLocalTime } from './localDate';
 
 export const WEEKDAYS_FROM_MONDAY: readonly Weekday[] = [...WEEKDAYS.slice(1), WEEKDAYS[0]];
 
-export interface HotelCalendar {
+interface HotelCalendar {
   translator: Translator;
   timeZone: string;
   today: LocalDate;

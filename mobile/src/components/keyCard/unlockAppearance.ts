@@ -10,7 +10,7 @@ import type { CommandState } from '../../hooks/useCommand';
 import type { TranslationKey } from '../../locales';
 import type { RingMode } from './ProgressRing';
 
-export type UnlockPhase =
+type UnlockPhase =
   | 'idle'
   | 'holding'
   | 'pending'

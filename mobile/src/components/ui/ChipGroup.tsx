@@ -34,7 +34,7 @@ export function ChipList({ label, role = 'group', scrollable, children }: ChipLi
   );
 }
 
-export interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
+interface ChipGroupProps<Value extends OptionValue> extends ChoiceProps<Value> {
   scrollable?: boolean;
 }
 

@@ -10,7 +10,6 @@ import { Touchable } from './Touchable';
 interface FieldButtonProps {
   label: string;
   valueText: string | undefined;
-  placeholder?: string;
   icon: LucideIcon;
   invalid?: boolean;
   disabled?: boolean;
@@ -21,14 +20,13 @@ interface FieldButtonProps {
 export function FieldButton({
   label,
   valueText,
-  placeholder,
   icon,
   invalid,
   disabled,
   onPress,
 }: FieldButtonProps) {
   const { t } = useTranslation();
-  const text = valueText ?? placeholder ?? t('common.choose');
+  const text = valueText ?? t('common.choose');
   return (
     <Touchable
       aria-label={`${label}, ${text}`}

@@ -1,5 +1,4 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,6 @@ import { Text } from './Text';
 
 const VARIANTS = {
   info: { icon: Info, color: 'secondaryText' },
-  success: { icon: CircleCheck, color: 'success' },
   warning: { icon: TriangleAlert, color: 'warning' },
   error: { icon: CircleAlert, color: 'danger' },
 } as const;

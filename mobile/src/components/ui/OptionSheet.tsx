@@ -4,15 +4,16 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/LanguageContext';
 import { spacing } from '../../theme';
+import { matchesSearchTerm } from '../../utils/matchesSearchTerm';
 import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { IsolatedList } from './IsolatedList';
 import { ListItem } from './ListItem';
-import { filterOptions, type ChoiceProps, type OptionValue } from './options';
+import type { ChoiceProps, OptionValue } from './options';
+import { QueryView, type QueryState } from './QueryView';
 import { SearchField } from './SearchField';
 import { Separator } from './Separator';
 import { Sheet } from './Sheet';
-import { ListSkeleton } from './Skeleton';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 9;
 
@@ -25,7 +26,8 @@ interface OptionSheetProps<Value extends OptionValue> extends Omit<
   onClose: () => void;
   /** For a search on the server: receives the search term, and `options` is shown unfiltered. */
   onSearch?: (searchTerm: string) => void;
-  loading?: boolean;
+  /** The source of `options`, for the loading and error states. */
+  query?: QueryState<unknown>;
 }
 
 export function OptionSheet<Value extends OptionValue>({
@@ -35,13 +37,22 @@ export function OptionSheet<Value extends OptionValue>({
   onChange,
   onClose,
   onSearch,
-  loading,
+  query,
 }: OptionSheetProps<Value>) {
   const { t } = useTranslation();
   const [searchTerm, setSearchTerm] = useState('');
   const isSearchable = Boolean(onSearch) || options.length >= MIN_SEARCHABLE_OPTION_COUNT;
   const localTerm = onSearch ? '' : searchTerm;
-  const matches = useMemo(() => filterOptions(options, localTerm), [options, localTerm]);
+  const matches = useMemo(
+    () =>
+      options.filter(({ label, description = '' }) =>
+        matchesSearchTerm([label, description], localTerm),
+      ),
+    [options, localTerm],
+  );
+  const emptyState = (
+    <EmptyState icon={SearchX} title={t(searchTerm ? 'common.noMatches' : 'common.noOptions')} />
+  );
 
   return (
     <Sheet title={title} onClose={onClose} scrollable={false} fullHeight={isSearchable}>
@@ -66,14 +77,7 @@ export function OptionSheet<Value extends OptionValue>({
         contentContainerStyle={styles.inset}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={
-          loading ? (
-            <ListSkeleton />
-          ) : (
-            <EmptyState
-              icon={SearchX}
-              title={t(searchTerm ? 'common.noMatches' : 'common.noOptions')}
-            />
-          )
+          query ? <QueryView query={query}>{() => emptyState}</QueryView> : emptyState
         }
         renderItem={({ item }) => (
           <ListItem

@@ -10,7 +10,6 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
-  maxLength?: number;
 }
 
 export function SearchField({ label, placeholder = label, ...props }: SearchFieldProps) {

@@ -5,10 +5,7 @@ import { FieldButton } from './FieldButton';
 import type { ChoiceProps, OptionValue } from './options';
 import { OptionSheet } from './OptionSheet';
 
-export interface SelectFieldProps<Value extends OptionValue>
-  extends FieldProps, ChoiceProps<Value> {
-  placeholder?: string;
-}
+export type SelectFieldProps<Value extends OptionValue> = FieldProps & ChoiceProps<Value>;
 
 export function SelectField<Value extends OptionValue>({
   label,

@@ -21,7 +21,7 @@ import { ToastHost } from './Toast';
 const SLIDE_DISTANCE = 320;
 const SLIDE_TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-export interface SheetProps extends PropsWithChildren {
+interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** Stays below the content and above the keyboard. */

@@ -1,8 +1,9 @@
 import type { AccessEvent } from '@stayfob/contracts';
 import { screen } from '@testing-library/react-native';
+import { failWithNetworkError } from '../../../test/FakeApi';
 import { advanceTime, createFakeBackend } from '../../../test/fakeBackend';
 import { gym, hotel, SERVER_TIME, staffUser } from '../../../test/records';
-import { pressControl } from '../../../test/render';
+import { enterText, pressControl } from '../../../test/render';
 import { renderWithBackend } from '../../../test/renderWithBackend';
 import { AccessLogScreen } from './AccessLogScreen';
 
@@ -25,6 +26,7 @@ async function renderAccessLog(event: Partial<AccessEvent>, params?: object) {
   api.setRoute('GET /hotel', () => hotel);
   api.setRoute('GET /rooms', () => ({ items: [{ id: 'room-1', number: '305' }] }));
   api.setRoute('GET /areas', () => ({ items: [gym] }));
+  api.setRoute('GET /stays', () => ({ items: [], next_cursor: null }));
   api.setRoute('GET /stays/:id', () => ({ surname: 'Test' }));
   api.setRoute('GET /access-events', () => ({
     items: [{ ...UNLOCK_EVENT, ...event }],
@@ -62,7 +64,22 @@ test.each<[Partial<AccessEvent>, string]>([
   [{ command_status: null, reason: 'expired' }, 'Test · Denied: stay ended'],
   [{ user_role: 'staff', user_name: 'Front desk' }, 'Front desk (staff) · Opened'],
   [{ user_name: '', user_email: null }, 'Deleted account · Opened'],
-])('words %j as "%s"', async (event, expectedText) => {
+])('describes %j as "%s"', async (event, expectedText) => {
   await renderAccessLog(event);
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('normalizes a pasted guest search, and keeps it when the request fails', async () => {
+  const api = await renderAccessLog({});
+  await pressControl('Guest');
+  api.setRoute('GET /stays', failWithNetworkError);
+  await enterText('Search', ' van\tDijk');
+  await advanceTime(3000);
+  expect(screen.getByLabelText('Search').props.value).toBe(' van\tDijk');
+
+  const stay = { guest_user_id: 'user-3', surname: 'van Dijk', guest_email: 'b@example.test' };
+  api.setRoute('GET /stays', () => ({ items: [stay], next_cursor: null }));
+  await pressControl('Retry');
+  expect(api.getRequests('GET /stays').at(-1)?.params).toEqual({ search: 'van Dijk' });
+  expect(screen.getByRole('radio', { name: /van Dijk/ })).toBeOnTheScreen();
 });

@@ -1,14 +1,14 @@
 import { ACCESS_LOG_RETENTION_DAYS } from '@stayfob/contracts';
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { AccessEventListScreen } from '../../components/accessLog/AccessEventListScreen';
 import { EmptyState } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
+import { useHotelTimeQuery } from '../../hooks/useHotelTimeQuery';
 import type { StackScreenProps } from '../../navigation/types';
 import { createAccessLogQuery } from '../../queries/accessEventsQuery';
-import { hotelQuery } from '../../queries/staffQueries';
 import { AccessEventSheet } from './AccessEventSheet';
 import { isFilterActive, type AccessLogFilter } from './accessLogFilter';
 import { FilterBar } from './FilterBar';
@@ -18,11 +18,10 @@ export function AccessLogScreen({ route }: StackScreenProps<'AccessLog'>) {
   const [filter, setFilter] = useState<AccessLogFilter>(route.params ?? {});
   const [selectedEventId, setSelectedEventId] = useState<string>();
   const { userName, ...queryFilter } = filter;
-  const hotel = useQuery(hotelQuery);
-  const events = useInfiniteQuery(createAccessLogQuery(queryFilter));
-  const selectedEvent = events.data?.find((event) => event.id === selectedEventId);
-  // No event is listed until the hotel's time zone has loaded.
-  const timeZone = hotel.data?.timezone ?? 'UTC';
+  const { query, timeZone } = useHotelTimeQuery(
+    useInfiniteQuery(createAccessLogQuery(queryFilter)),
+  );
+  const selectedEvent = query.data?.find((event) => event.id === selectedEventId);
   const retention = { days: ACCESS_LOG_RETENTION_DAYS };
 
   const emptyState = isFilterActive(filter) ? (
@@ -37,7 +36,7 @@ export function AccessLogScreen({ route }: StackScreenProps<'AccessLog'>) {
       icon={ScrollText}
       title={t('accessLog.emptyTitle')}
       message={t('accessLog.emptyMessage', retention)}
-      action={{ label: t('accessLog.refresh'), onPress: () => void events.refetch() }}
+      action={{ label: t('accessLog.refresh'), onPress: () => void query.refetch() }}
     />
   );
 
@@ -47,8 +46,8 @@ export function AccessLogScreen({ route }: StackScreenProps<'AccessLog'>) {
         title={t('accessLog.title')}
         viewerRole="staff"
         timeZone={timeZone}
-        query={hotel.data ? events : hotel}
-        items={hotel.data && events.data}
+        query={query}
+        items={query.data}
         header={<FilterBar filter={filter} onChange={setFilter} />}
         empty={emptyState}
         onSelect={setSelectedEventId}

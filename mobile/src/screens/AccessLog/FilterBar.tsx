@@ -2,7 +2,7 @@ import { ACCESS_RESULTS } from '@stayfob/contracts';
 import { useQuery } from '@tanstack/react-query';
 import { Chip, ChipList } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { areasQuery, createRoomsQuery } from '../../queries/staffQueries';
+import { areasQuery, roomsQuery } from '../../queries/staffQueries';
 import { isFilterActive, type FilterProps } from './accessLogFilter';
 import { FilterChip } from './FilterChip';
 import { GuestFilterChip } from './GuestFilterChip';
@@ -10,7 +10,7 @@ import { GuestFilterChip } from './GuestFilterChip';
 /** An event has one target, so the room and area filters replace each other. */
 export function FilterBar({ filter, onChange }: FilterProps) {
   const { t } = useTranslation();
-  const rooms = useQuery(createRoomsQuery());
+  const rooms = useQuery(roomsQuery);
   const areas = useQuery(areasQuery);
   return (
     <ChipList scrollable label={t('accessLog.filters.label')}>

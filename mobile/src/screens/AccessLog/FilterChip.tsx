@@ -1,12 +1,5 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {
-  Chip,
-  OptionSheet,
-  QueryView,
-  Sheet,
-  type Option,
-  type QueryState,
-} from '../../components/ui';
+import { Chip, OptionSheet, type Option, type QueryState } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 
@@ -40,26 +33,6 @@ export function FilterChip<Value extends string>({
     onSearch?.('');
   }
 
-  function renderSheet() {
-    if (query && query.data === undefined) {
-      return (
-        <Sheet title={label} onClose={closeSheet}>
-          <QueryView query={query}>{() => null}</QueryView>
-        </Sheet>
-      );
-    }
-    return (
-      <OptionSheet<Value | null>
-        title={label}
-        options={options.length > 0 ? [{ value: null, label: t('common.all') }, ...options] : []}
-        value={value ?? null}
-        onChange={(newValue) => onChange(newValue ?? undefined)}
-        onSearch={onSearch}
-        onClose={closeSheet}
-      />
-    );
-  }
-
   return (
     <>
       <Chip
@@ -69,7 +42,17 @@ export function FilterChip<Value extends string>({
         trailingIcon={ChevronDown}
         onPress={sheet.open}
       />
-      {sheet.isOpen && renderSheet()}
+      {sheet.isOpen && (
+        <OptionSheet<Value | null>
+          title={label}
+          options={options.length > 0 ? [{ value: null, label: t('common.all') }, ...options] : []}
+          query={query}
+          value={value ?? null}
+          onChange={(newValue) => onChange(newValue ?? undefined)}
+          onSearch={onSearch}
+          onClose={closeSheet}
+        />
+      )}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-qu
 import { useState } from 'react';
 import type { Option } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useSearchParam } from '../../hooks/useSearchParam';
 import { createStayQuery, createStaysQuery } from '../../queries/staffQueries';
 import type { FilterProps } from './accessLogFilter';
 import { FilterChip } from './FilterChip';
@@ -22,7 +22,7 @@ function getGuestOptions(stays: Stay[]): Option<string>[] {
 export function GuestFilterChip({ filter, onChange }: FilterProps) {
   const { t } = useTranslation();
   const [searchTerm, setSearchTerm] = useState('');
-  const search = useDebouncedValue(searchTerm.trim());
+  const search = useSearchParam(searchTerm);
   const staysQuery = useInfiniteQuery({
     ...createStaysQuery(search ? { search } : { status: 'checked_in' }),
     placeholderData: keepPreviousData,

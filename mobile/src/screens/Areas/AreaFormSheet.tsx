@@ -13,6 +13,7 @@ import {
   areaFormSchema,
   convertToFormValues,
   createAreaDefaults,
+  getAreaChanges,
   replaceDefaults,
 } from './areaForm';
 import { FloorListField } from './FloorListField';
@@ -52,7 +53,11 @@ export function AreaFormSheet({ area, onDeleted, onClose }: AreaFormSheetProps) 
       title={t(area ? 'staff.areas.edit' : 'staff.areas.add')}
       form={form}
       onSubmit={(values) =>
-        saveRecord(area ? areasApi.updateArea(area.id, values) : areasApi.createArea(values))
+        saveRecord(
+          area
+            ? areasApi.updateArea(area.id, getAreaChanges(form.initialOutput, values))
+            : areasApi.createArea(values),
+        )
       }
       deletion={
         area && {

@@ -3,28 +3,35 @@ import {
   areaCreateSchema,
   createDailyHours,
   type Area,
+  type AreaCreate,
   type AreaKind,
+  type AreaUpdate,
   type RoomType,
 } from '@stayfob/contracts';
 import { z } from 'zod';
 import type { Translate } from '../../locales';
-import { formatFloorList, parseFloorList } from '../../utils/floorList';
+import { getChangedFields, isEqualJson } from '../../utils/changedFields';
+import { formatFloorList, preprocessFloorList } from '../../utils/floorList';
 import { DEFAULT_INTERVAL } from './dayHoursForm';
 
-export interface AreaFormValues extends Pick<
-  Area,
-  'name' | 'kind' | 'hours' | 'default_room_type_ids'
-> {
+interface AreaFormValues extends Pick<Area, 'name' | 'kind' | 'hours' | 'default_room_type_ids'> {
   floors: string;
   device: { name: string; gateway_address: string };
 }
 
-export const areaFormSchema = z.preprocess(({ floors, ...values }: AreaFormValues) => {
-  if (values.kind !== 'lift') return values;
-  const result = parseFloorList(floors);
-  // Rejected text stays a string, for which areaCreateSchema reports an issue at `floors`.
-  return { ...values, floors: 'floors' in result ? result.floors : floors };
-}, areaCreateSchema);
+export const areaFormSchema = z.preprocess(
+  ({ floors, ...values }: AreaFormValues) =>
+    values.kind === 'lift' ? { ...values, floors: preprocessFloorList(floors) } : values,
+  areaCreateSchema,
+);
+
+export function getAreaChanges(
+  initialValues: AreaCreate | undefined,
+  values: AreaCreate,
+): AreaUpdate {
+  const { device, ...changes } = getChangedFields(initialValues, values);
+  return device ? { ...changes, device: getChangedFields(initialValues?.device, device) } : changes;
+}
 
 export function convertToFormValues(area: Area): AreaFormValues {
   const { name, kind, hours, default_room_type_ids, device } = area;
@@ -64,11 +71,8 @@ export function replaceDefaults(
   previousDefaults: AreaFormValues,
   nextDefaults: AreaFormValues,
 ): AreaFormValues {
-  const selectValue = <Value>(getValue: (source: AreaFormValues) => Value) => {
-    const isEdited =
-      JSON.stringify(getValue(values)) !== JSON.stringify(getValue(previousDefaults));
-    return getValue(isEdited ? values : nextDefaults);
-  };
+  const selectValue = <Value>(getValue: (source: AreaFormValues) => Value) =>
+    getValue(isEqualJson(getValue(values), getValue(previousDefaults)) ? nextDefaults : values);
   return {
     ...values,
     kind: nextDefaults.kind,

@@ -16,7 +16,7 @@ export const DEFAULT_INTERVAL: OpeningInterval = { open: '06:00', close: '22:00'
 /** Time pickers have no 24:00, so the form holds that closing time as 00:00. */
 const MIDNIGHT = '00:00';
 
-export interface DayHoursValues {
+interface DayHoursValues {
   mode: (typeof DAY_MODES)[number];
   /** Retained in the other modes, so that switching back restores the input. */
   intervals: OpeningInterval[];

@@ -11,7 +11,7 @@ import { useStackNavigation } from '../../navigation/useStackNavigation';
 import {
   areasQuery,
   createDevicesQuery,
-  createRoomsQuery,
+  roomsQuery,
   roomTypesQuery,
 } from '../../queries/staffQueries';
 
@@ -20,7 +20,7 @@ export function SetupChecklist({ onCreateStay }: { onCreateStay: () => void }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const roomTypes = useQuery(roomTypesQuery).data;
-  const rooms = useQuery(createRoomsQuery()).data;
+  const rooms = useQuery(roomsQuery).data;
   const devices = useQuery(createDevicesQuery({})).data;
   const areas = useQuery(areasQuery).data;
   if (!roomTypes || !rooms || !devices || !areas) return null;

@@ -1,13 +1,10 @@
-import { LOCALES } from '@stayfob/contracts';
 import { useMutation } from '@tanstack/react-query';
 import Languages from 'lucide-react-native/icons/languages';
 import { ListItem, OptionSheet, Spinner } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useTranslation } from '../../context/LanguageContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
-import { LANGUAGE_NAMES } from '../../locales';
-
-const LOCALE_OPTIONS = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_NAMES, LANGUAGE_OPTIONS } from '../../locales';
 
 export function LanguageItem() {
   const { t, locale } = useTranslation();
@@ -26,7 +23,7 @@ export function LanguageItem() {
       {sheet.isOpen && (
         <OptionSheet
           title={t('profile.language')}
-          options={LOCALE_OPTIONS}
+          options={LANGUAGE_OPTIONS}
           value={locale}
           onChange={(selectedLocale) => update.mutate({ locale: selectedLocale })}
           onClose={sheet.close}

@@ -11,6 +11,7 @@ import { FormChipField, FormSheet, FormTextField } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useZodForm } from '../../hooks/useZodForm';
+import { getChangedFields } from '../../utils/changedFields';
 
 interface DeviceFormSheetProps {
   roomId: string;
@@ -45,7 +46,9 @@ export function DeviceFormSheet({ roomId, device, onClose }: DeviceFormSheetProp
       form={form}
       onSubmit={(values) =>
         saveRecord(
-          device ? devicesApi.updateDevice(device.id, values) : devicesApi.createDevice(values),
+          device
+            ? devicesApi.updateDevice(device.id, getChangedFields(form.initialOutput, values))
+            : devicesApi.createDevice(values),
         )
       }
       deletion={

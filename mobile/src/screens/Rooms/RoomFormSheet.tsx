@@ -17,6 +17,7 @@ import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useZodForm } from '../../hooks/useZodForm';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
 import { roomTypesQuery } from '../../queries/staffQueries';
+import { getChangedFields } from '../../utils/changedFields';
 import { RoomTypeFormSheet } from '../Settings/RoomTypeFormSheet';
 
 interface RoomFormSheetProps {
@@ -41,7 +42,9 @@ export function RoomFormSheet({ room, onDeleted, onClose }: RoomFormSheetProps) 
   const { control } = form;
 
   async function saveRoom(values: RoomCreate) {
-    if (room) return saveRecord(roomsApi.updateRoom(room.id, values));
+    if (room) {
+      return saveRecord(roomsApi.updateRoom(room.id, getChangedFields(form.initialOutput, values)));
+    }
     const { id } = await saveRecord(roomsApi.createRoom(values));
     navigation.navigate('RoomDetail', { roomId: id });
   }

@@ -4,14 +4,14 @@ import BedDouble from 'lucide-react-native/icons/bed-double';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { ChipGroup, EmptyState, ListItem, ListScreen, SearchField } from '../../components/ui';
-import { matchesSearchTerm } from '../../components/ui/options';
 import { useTranslation } from '../../context/LanguageContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useTabAction } from '../../navigation/TabActionContext';
 import { useStackNavigation } from '../../navigation/useStackNavigation';
-import { createRoomsQuery, roomTypesQuery } from '../../queries/staffQueries';
+import { roomsQuery, roomTypesQuery } from '../../queries/staffQueries';
 import { formatFloor } from '../../utils/formatFloor';
 import { joinNames } from '../../utils/joinNames';
+import { matchesSearchTerm } from '../../utils/matchesSearchTerm';
 import { RoomFormSheet } from './RoomFormSheet';
 import { RoomStatusBadge } from './RoomStatusBadge';
 
@@ -19,7 +19,7 @@ export function RoomsScreen() {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const formSheet = useDisclosure();
-  const rooms = useQuery(createRoomsQuery());
+  const rooms = useQuery(roomsQuery);
   const roomTypes = useQuery(roomTypesQuery).data;
   const [status, setStatus] = useState<RoomStatus | null>(null);
   const [searchTerm, setSearchTerm] = useState('');

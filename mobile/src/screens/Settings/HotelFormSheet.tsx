@@ -13,6 +13,7 @@ import {
 import { useTranslation } from '../../context/LanguageContext';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useZodForm } from '../../hooks/useZodForm';
+import { getChangedFields } from '../../utils/changedFields';
 import { listTimeZones } from './timeZones';
 
 export function HotelFormSheet({ hotel, onClose }: { hotel: Hotel; onClose: () => void }) {
@@ -41,7 +42,9 @@ export function HotelFormSheet({ hotel, onClose }: { hotel: Hotel; onClose: () =
     <FormSheet
       title={t('staff.hotel.title')}
       form={form}
-      onSubmit={(values) => saveRecord(hotelApi.updateHotel(values))}
+      onSubmit={(values) =>
+        saveRecord(hotelApi.updateHotel(getChangedFields(form.initialOutput, values)))
+      }
       onClose={onClose}
     >
       <FormTextField

@@ -7,6 +7,7 @@ import { useTranslation } from '../../context/LanguageContext';
 import { usePropertyWrite } from '../../hooks/usePropertyWrite';
 import { useZodForm } from '../../hooks/useZodForm';
 import { areasQuery } from '../../queries/staffQueries';
+import { getChangedFields } from '../../utils/changedFields';
 
 interface RoomTypeFormSheetProps {
   /** Absent for a new room type. */
@@ -31,7 +32,7 @@ export function RoomTypeFormSheet({ roomType, onSaved, onClose }: RoomTypeFormSh
       onSubmit={(values) =>
         saveRecord(
           roomType
-            ? roomTypesApi.updateRoomType(roomType.id, values)
+            ? roomTypesApi.updateRoomType(roomType.id, getChangedFields(form.initialOutput, values))
             : roomTypesApi.createRoomType(values),
         ).then(onSaved)
       }

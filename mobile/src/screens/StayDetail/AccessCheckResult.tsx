@@ -10,7 +10,7 @@ import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { createAccessCheckQuery } from '../../queries/staffQueries';
 import { serverClock } from '../../utils/serverClock';
 import { translateError } from '../../utils/translateError';
-import { describeDecision } from './accessTexts';
+import { describeDecision } from './accessText';
 
 /** Opening hours and the end of access take effect at the start of a minute, without an event. */
 const getNextMinuteDelay = () => MINUTE_MS - (serverClock.getTime() % MINUTE_MS);

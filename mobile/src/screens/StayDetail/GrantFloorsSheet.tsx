@@ -11,17 +11,17 @@ import { Checkbox, Field, FormSheet, MultiChipGroup, Notice, Text } from '../../
 import { useTranslation } from '../../context/LanguageContext';
 import { useStayMutation } from '../../hooks/useStayMutation';
 import { useZodForm } from '../../hooks/useZodForm';
-import { formatFloorList, parseFloorList } from '../../utils/floorList';
+import { formatFloorList, parseFloorList, preprocessFloorList } from '../../utils/floorList';
 import { formatFloor } from '../../utils/formatFloor';
 import { FloorListField } from '../Areas/FloorListField';
-import { describeFloors } from './accessTexts';
+import { describeFloors } from './accessText';
 
-const floorsFormSchema = z.preprocess((values: { usesLiftFloors: boolean; floors: string }) => {
-  if (values.usesLiftFloors) return { floors: null };
-  const result = parseFloorList(values.floors);
-  // Rejected text stays a string, for which grantUpdateSchema reports an issue at `floors`.
-  return 'floors' in result ? result : { floors: values.floors };
-}, grantUpdateSchema);
+const floorsFormSchema = z.preprocess(
+  (values: { usesLiftFloors: boolean; floors: string }) => ({
+    floors: values.usesLiftFloors ? null : preprocessFloorList(values.floors),
+  }),
+  grantUpdateSchema,
+);
 
 interface GrantFloorsSheetProps {
   stayId: string;

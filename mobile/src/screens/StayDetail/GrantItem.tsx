@@ -9,7 +9,7 @@ import { useTranslation } from '../../context/LanguageContext';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useStayMutation } from '../../hooks/useStayMutation';
 import { spacing } from '../../theme';
-import { describeFloors, describeGrant } from './accessTexts';
+import { describeFloors, describeGrant } from './accessText';
 import { getEffectiveGrant } from './effectiveGrant';
 import { GrantFloorsSheet } from './GrantFloorsSheet';
 

@@ -9,7 +9,7 @@ import {
   type Option,
 } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { createRoomsQuery, roomTypesQuery } from '../../queries/staffQueries';
+import { roomsQuery, roomTypesQuery } from '../../queries/staffQueries';
 import { sizes } from '../../theme';
 import { formatFloor } from '../../utils/formatFloor';
 
@@ -31,7 +31,7 @@ export function RoomField({
   ...fieldProps
 }: RoomFieldProps) {
   const { t } = useTranslation();
-  const roomsQuery = useQuery(createRoomsQuery());
+  const query = useQuery(roomsQuery);
   const { data: roomTypes } = useQuery(roomTypesQuery);
   const anyRoomOptions = optional ? [{ value: null, label: t('staffStays.form.anyRoom') }] : [];
 
@@ -50,7 +50,7 @@ export function RoomField({
 
   return (
     <QueryView
-      query={roomsQuery}
+      query={query}
       skeleton={
         <Field {...fieldProps}>
           <Skeleton height={sizes.field} />

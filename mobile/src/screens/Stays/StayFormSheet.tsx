@@ -37,7 +37,7 @@ function StayForm({ title, stay: currentStay, hotel, onClose }: StayFormProps) {
   const { t, locale } = useTranslation();
   const openStay = useOpenStay();
   const today = useHotelDate(hotel.timezone);
-  // Changes are relative to the record that filled the form, not to later live updates.
+  // A live update must not add or remove fields during input.
   const [stay] = useState(currentStay);
   const form = useZodForm(stayCreateSchema, {
     guest_email: stay?.guest_email ?? '',
@@ -51,7 +51,9 @@ function StayForm({ title, stay: currentStay, hotel, onClose }: StayFormProps) {
   });
 
   const { mutateAsync: saveStay } = useStayMutation(stay?.id, (values: StayCreate) =>
-    stay ? staysApi.updateStay(stay.id, getStayChanges(stay, values)) : staysApi.createStay(values),
+    stay
+      ? staysApi.updateStay(stay.id, getStayChanges(form.initialOutput, values))
+      : staysApi.createStay(values),
   );
 
   async function submitStay(values: StayCreate) {

@@ -1,10 +1,8 @@
-import { emailSchema, LOCALES, type Stay, type StayCreate } from '@stayfob/contracts';
+import { emailSchema, type Stay, type StayCreate } from '@stayfob/contracts';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { FormSelectField, FormTextField } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { LANGUAGE_NAMES } from '../../locales';
-
-const LANGUAGE_OPTIONS = LOCALES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+import { LANGUAGE_OPTIONS } from '../../locales';
 
 export function StayGuestFields({ stay }: { stay?: Stay }) {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
-import { MAX_EMAIL_LENGTH, STAY_STATUSES, type StayStatus } from '@stayfob/contracts';
+import { STAY_STATUSES, type StayStatus } from '@stayfob/contracts';
 import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { ChipGroup, EmptyState, ListScreen, SearchField } from '../../components/ui';
 import { useTranslation } from '../../context/LanguageContext';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useSearchParam } from '../../hooks/useSearchParam';
 import { useTabAction } from '../../navigation/TabActionContext';
 import { createStaysQuery } from '../../queries/staffQueries';
 import { StayFormSheet } from './StayFormSheet';
@@ -17,8 +17,7 @@ export function StaysScreen() {
   const formSheet = useDisclosure();
   const [status, setStatus] = useState<StayStatus | null>(null);
   const [searchTerm, setSearchTerm] = useState('');
-  // The API refuses control characters, such as the tab in text pasted from a spreadsheet.
-  const search = useDebouncedValue(searchTerm.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+  const search = useSearchParam(searchTerm);
   const stays = useInfiniteQuery({
     ...createStaysQuery({ status: status ?? undefined, search: search || undefined }),
     placeholderData: keepPreviousData,
@@ -62,7 +61,6 @@ export function StaysScreen() {
             <SearchField
               label={t('staffStays.list.search')}
               placeholder={t('staffStays.list.searchPlaceholder')}
-              maxLength={MAX_EMAIL_LENGTH}
               value={searchTerm}
               onChangeText={setSearchTerm}
             />

@@ -1,12 +1,11 @@
-import type { Stay, StayCreate, StayUpdate } from '@stayfob/contracts';
+import type { StayUpdate } from '@stayfob/contracts';
+import { getChangedFields } from '../../utils/changedFields';
 
-/**
- * Returns the fields of `values` that differ from `stay`, so that saving a form does not overwrite a
- * concurrent change of another field. `locale` applies only to the e-mail for a new address.
- */
-export function getStayChanges(stay: Stay, { locale, ...fields }: Partial<StayCreate>): StayUpdate {
-  const changes: StayUpdate = Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== stay[name as keyof typeof fields]),
-  );
+/** `locale` is not stored: it applies only to the e-mail for a new `guest_email`. */
+export function getStayChanges(
+  initialValues: StayUpdate | undefined,
+  { locale, ...values }: StayUpdate,
+): StayUpdate {
+  const changes = getChangedFields(initialValues, values);
   return changes.guest_email ? { ...changes, locale } : changes;
 }

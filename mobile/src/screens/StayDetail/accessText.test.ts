@@ -1,5 +1,5 @@
 import { createTranslator } from '../../locales';
-import { describeDecision, describeFloors, describeGrant } from './accessTexts';
+import { describeDecision, describeFloors, describeGrant } from './accessText';
 
 const { t } = createTranslator('en');
 

@@ -1,4 +1,3 @@
-import { YEAR_RANGE } from '@stayfob/contracts';
 import { useInputBoxStyle } from '@stayfob/mobile/src/components/ui';
 import type { DateTimeInputProps } from '@stayfob/mobile/src/context/ServicesContext';
 import { useTheme } from '@stayfob/mobile/src/context/ThemeContext';
@@ -18,7 +17,7 @@ export function BrowserDateTimeInput(props: DateTimeInputProps) {
         value={props.value}
         min={props.minimumDate}
         // Without `max`, Chromium reserves the width of a six-digit year.
-        max={props.mode === 'date' ? `${YEAR_RANGE.max}-12-31` : undefined}
+        max={props.mode === 'date' ? '9999-12-31' : undefined}
         disabled={props.disabled}
         onChange={(event) => props.onChange(event.target.value)}
         onFocus={() => setFocused(true)}

@@ -19,7 +19,7 @@ interface DeviceWrite {
 /** Stores gateway events: in arrival order for each device, and concurrently across devices. */
 export class GatewayEventProcessor {
   /** Saves a read per reply. A miss, such as after a restart, reads the database. */
-  private readonly targetByCommandId = new LRUCache<string, CommandTarget>({ max: 10_000 });
+  private readonly targetByCommandId = new LRUCache<string, CommandTarget>({ max: 5000 });
   private readonly lookupQueue = new KeyedQueue();
   private readonly writeQueue = new KeyedQueue();
 
@@ -33,7 +33,7 @@ export class GatewayEventProcessor {
   processReply(hotelId: string, reply: CommandReply): Promise<void> {
     const receivedAt = this.context.clock.now();
     return this.writeInOrder(hotelId, async () => {
-      const target = await this.takeCommandTarget(hotelId, reply.command_id);
+      const target = await this.getCommandTarget(hotelId, reply.command_id);
       return {
         gateway_address: target.gateway_address,
         execute: () => recordReply(this.context, target, reply, receivedAt),
@@ -50,10 +50,10 @@ export class GatewayEventProcessor {
     );
   }
 
-  /** One heartbeat per hotel at a time, so that one gateway cannot occupy the connection pool. */
+  /** One heartbeat at a time, so that a burst uses one connection. The outer queue rotates the hotels. */
   processHeartbeat(hotelId: string, heartbeat: Heartbeat): Promise<void> {
     return this.writeQueue.runTask(hotelId, () =>
-      recordHeartbeat(this.context, hotelId, heartbeat),
+      this.writeQueue.runTask('heartbeat', () => recordHeartbeat(this.context, hotelId, heartbeat)),
     );
   }
 
@@ -62,11 +62,11 @@ export class GatewayEventProcessor {
     await this.writeQueue.waitUntilIdle();
   }
 
-  private async takeCommandTarget(hotelId: string, commandId: string): Promise<CommandTarget> {
+  private async getCommandTarget(hotelId: string, commandId: string): Promise<CommandTarget> {
     const target = this.targetByCommandId.get(commandId);
-    if (target?.hotel_id !== hotelId) return loadCommandTarget(this.context, hotelId, commandId);
-    this.targetByCommandId.delete(commandId);
-    return target;
+    return target?.hotel_id === hotelId
+      ? target
+      : loadCommandTarget(this.context, hotelId, commandId);
   }
 
   /** A reply names no device, so the lookups are serial: a slow one cannot reorder two writes. */

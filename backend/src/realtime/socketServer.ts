@@ -41,6 +41,8 @@ export function createSocketServer(
 
   const connections = new Set<Socket['conn']>();
   server.engine.on('connection', (connection: Socket['conn']) => {
+    // Frees the upgrade request, which Socket.IO treats as optional and nothing here reads.
+    Object.assign(connection, { request: null });
     connections.add(connection);
     connection.once('close', () => connections.delete(connection));
   });

@@ -8,7 +8,8 @@ export type Transaction = NodePgDatabase & { $client: pg.PoolClient };
 export type Pool = NodePgDatabase & { $client: pg.Pool };
 export type Executor = Pool | Transaction;
 
-const CONNECTION_TIMEOUT_MS = 3 * SECOND_MS;
+const SHORT_TIMEOUT_MS = 3 * SECOND_MS;
+const LONG_TIMEOUT_MS = 10 * SECOND_MS;
 
 const COMMON_SETTINGS = [
   // Dates are read as text. With a server's DMY style, 12 June would be parsed as 6 December.
@@ -28,15 +29,21 @@ const KEY_LOOKUP_SETTINGS = [
   'enable_material = off',
 ];
 
+/** Connects within SHORT_TIMEOUT_MS, so that a pool's `connectionTimeoutMillis` bounds only its queue. */
+class Client extends pg.Client {
+  constructor(config?: pg.ClientConfig) {
+    super({ ...config, connectionTimeoutMillis: SHORT_TIMEOUT_MS });
+  }
+}
+
 /** `statement_timeout` is enforced by the server; `query_timeout` also covers a stalled connection. */
-function createClientConfig(url: string, timeoutMs: number): pg.ClientConfig {
+function createClientConfig(url: string, statementTimeoutMs: number): pg.ClientConfig {
   return {
     connectionString: url,
     fallback_application_name: 'stayfob',
-    connectionTimeoutMillis: timeoutMs,
-    statement_timeout: timeoutMs,
-    query_timeout: timeoutMs + SECOND_MS / 2,
-    idle_in_transaction_session_timeout: 2 * timeoutMs,
+    statement_timeout: statementTimeoutMs,
+    query_timeout: statementTimeoutMs + SECOND_MS / 2,
+    idle_in_transaction_session_timeout: 2 * statementTimeoutMs,
     keepAlive: true,
   };
 }
@@ -53,18 +60,22 @@ export class Database {
     private readonly url: string,
     private readonly logger: Logger,
   ) {
+    const config = createClientConfig(url, SHORT_TIMEOUT_MS);
     this.commandPool = this.createPool(
-      { min: 4, max: 4 },
-      CONNECTION_TIMEOUT_MS,
+      { ...config, min: 4, max: 4, connectionTimeoutMillis: SHORT_TIMEOUT_MS },
       KEY_LOOKUP_SETTINGS,
     );
-    this.pool = this.createPool({ min: 2, max: 7 }, CONNECTION_TIMEOUT_MS);
-    this.backgroundPool = this.createPool({ min: 1, max: 3 }, 10 * SECOND_MS);
+    this.pool = this.createPool({ ...config, min: 2, max: 7 });
+    this.backgroundPool = this.createPool({
+      ...createClientConfig(url, LONG_TIMEOUT_MS),
+      min: 1,
+      max: 3,
+    });
   }
 
   /** Returns an unconnected client outside the pools. */
   createClient(): pg.Client {
-    return new pg.Client(createClientConfig(this.url, CONNECTION_TIMEOUT_MS));
+    return new Client(createClientConfig(this.url, SHORT_TIMEOUT_MS));
   }
 
   /** Drizzle's own `transaction` would return a timed-out client to the pool mid-transaction. */
@@ -94,15 +105,12 @@ export class Database {
     await Promise.all([this.pool.$client.end(), this.backgroundPool.$client.end()]);
   }
 
-  private createPool(
-    size: { min: number; max: number },
-    timeoutMs: number,
-    settings: string[] = [],
-  ): Pool {
+  private createPool(config: pg.PoolConfig, settings: string[] = []): Pool {
     const setupSql = [...COMMON_SETTINGS, ...settings].map((setting) => `set ${setting}`).join(';');
     const pool = new pg.Pool({
-      ...createClientConfig(this.url, timeoutMs),
-      ...size,
+      Client,
+      connectionTimeoutMillis: LONG_TIMEOUT_MS,
+      ...config,
       verify: (client, callback) => client.query(setupSql, callback),
     });
     const logError = (error: Error) => {

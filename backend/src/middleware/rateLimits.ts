@@ -29,6 +29,9 @@ export function createUserLimiter(): RequestHandler {
   return createLimiter('requests_per_user', {
     windowMs: MINUTE_MS,
     limit: (_request, response) => REQUESTS_PER_MINUTE[response.locals.caller.role],
+    // A repeated command id returns the stored command before any rate limit.
+    skip: (_request, { locals }) =>
+      'commandSnapshot' in locals && locals.commandSnapshot.is_id_used,
     keyGenerator: (_request, response) => response.locals.caller.user_id,
   });
 }

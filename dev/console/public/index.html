@@ -35,7 +35,9 @@
         padding: 4px 8px 4px 0;
         border-bottom: 1px solid #8884;
         text-align: left;
-        overflow-wrap: anywhere;
+      }
+      td:first-child {
+        white-space: nowrap;
       }
     </style>
     <script type="module" src="console.js"></script>

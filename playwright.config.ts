@@ -2,7 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './dev/findChromium';
 
 export default defineConfig({
-  testDir: 'test/browser',
+  projects: ['browser', 'screenshots'].map((name) => ({ name, testDir: `test/${name}` })),
   globalSetup: './test/browser/globalSetup.ts',
   fullyParallel: true,
   workers: 2,

@@ -162,3 +162,18 @@ describe('sockets close on every instance, and cannot reconnect', () => {
   test('when a staff session expires after 14 days', ({ cluster, system, hotel }) =>
     cluster.expectRevocation(hotel.staff.token, () => system.setTime('2027-06-25T14:00:00Z')));
 });
+
+test('closes each database connection of a stopped instance', async ({
+  database,
+  system,
+  hotel,
+}) => {
+  await hotel.staff.sendCommand(hotel.room305.lock, 'unlock');
+  const listConnections = () =>
+    database.queryRows(
+      `select from pg_stat_activity where datname = current_database() and application_name = 'stayfob'`,
+    );
+  expect(await listConnections()).not.toEqual([]);
+  await system.instance.stop();
+  await waitUntil(async () => (await listConnections()).length === 0);
+});

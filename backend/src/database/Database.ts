@@ -102,7 +102,8 @@ export class Database {
   }
 
   async close(): Promise<void> {
-    await Promise.all([this.pool.$client.end(), this.backgroundPool.$client.end()]);
+    const pools = [this.commandPool, this.pool, this.backgroundPool];
+    await Promise.all(pools.map((pool) => pool.$client.end()));
   }
 
   private createPool(config: pg.PoolConfig, settings: string[] = []): Pool {

@@ -1,4 +1,4 @@
-import type { CommandReply, DeviceReport, Heartbeat } from '@stayfob/contracts';
+import { commandReplySchema, deviceReportSchema, heartbeatSchema } from '@stayfob/contracts';
 import { LRUCache } from 'lru-cache';
 import {
   loadCommandTarget,
@@ -10,6 +10,7 @@ import { recordReport } from '../services/deviceStateService';
 import type { DispatchEvent } from '../services/events';
 import { recordHeartbeat } from '../services/heartbeatService';
 import { KeyedQueue } from '../utils/KeyedQueue';
+import { parseInput } from '../utils/parseInput';
 
 interface DeviceWrite {
   gateway_address: string;
@@ -30,7 +31,8 @@ export class GatewayEventProcessor {
     this.targetByCommandId.set(command_id, { hotel_id, device_id, device_type, gateway_address });
   }
 
-  processReply(hotelId: string, reply: CommandReply): Promise<void> {
+  processReply(hotelId: string, payload: unknown): Promise<void> {
+    const reply = parseInput(commandReplySchema, payload);
     const receivedAt = this.context.clock.now();
     return this.writeInOrder(hotelId, async () => {
       const target = await this.getCommandTarget(hotelId, reply.command_id);
@@ -41,7 +43,8 @@ export class GatewayEventProcessor {
     });
   }
 
-  processReport(hotelId: string, report: DeviceReport): Promise<void> {
+  processReport(hotelId: string, payload: unknown): Promise<void> {
+    const report = parseInput(deviceReportSchema, payload);
     return this.writeInOrder(hotelId, () =>
       Promise.resolve({
         gateway_address: report.gateway_address,
@@ -50,10 +53,15 @@ export class GatewayEventProcessor {
     );
   }
 
-  /** One heartbeat at a time, so that a burst uses one connection. The outer queue rotates the hotels. */
-  processHeartbeat(hotelId: string, heartbeat: Heartbeat): Promise<void> {
+  /**
+   * Validates and stores one heartbeat at a time, so that a burst blocks neither the event loop nor
+   * the pool. The outer queue rotates the hotels.
+   */
+  processHeartbeat(hotelId: string, payload: unknown): Promise<void> {
     return this.writeQueue.runTask(hotelId, () =>
-      this.writeQueue.runTask('heartbeat', () => recordHeartbeat(this.context, hotelId, heartbeat)),
+      this.writeQueue.runTask('heartbeat', () =>
+        recordHeartbeat(this.context, hotelId, parseInput(heartbeatSchema, payload)),
+      ),
     );
   }
 

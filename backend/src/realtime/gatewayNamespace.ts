@@ -1,19 +1,14 @@
 import {
-  commandReplySchema,
-  deviceReportSchema,
   GATEWAY_NAMESPACE,
-  heartbeatSchema,
   type GatewayAcknowledgement,
   type GatewayClientEvents,
 } from '@stayfob/contracts';
 import type { Server } from 'socket.io';
-import type { z } from 'zod';
 import type { ServiceContext } from '../services/context';
 import type { DispatchEvent } from '../services/events';
 import { authenticateGateway } from '../services/gatewayKeyService';
 import { ApiError } from '../utils/ApiError';
 import { classifyError } from '../utils/classifyError';
-import { parseInput } from '../utils/parseInput';
 import {
   guardNamespace,
   type IdentifiedNamespace,
@@ -58,15 +53,12 @@ function registerHandlers(
     }
   }
 
-  function registerHandler<Payload>(
+  function registerHandler(
     name: keyof GatewayClientEvents,
-    schema: z.ZodType<Payload>,
-    storePayload: (payload: Payload) => Promise<void>,
+    storePayload: (payload: unknown) => Promise<void>,
   ): void {
     socket.on(name, async (...args: unknown[]) => {
-      const acknowledgement = await createAcknowledgement(() =>
-        storePayload(parseInput(schema, args[0])),
-      );
+      const acknowledgement = await createAcknowledgement(() => storePayload(args[0]));
       // Socket.IO appends the callback only if the gateway requested an acknowledgement.
       const callback = args.at(-1);
       if (typeof callback === 'function')
@@ -74,13 +66,9 @@ function registerHandlers(
     });
   }
 
-  registerHandler('command:reply', commandReplySchema, (reply) =>
-    processor.processReply(hotel_id, reply),
-  );
-  registerHandler('device:report', deviceReportSchema, (report) =>
-    processor.processReport(hotel_id, report),
-  );
-  registerHandler('device:heartbeat', heartbeatSchema, (heartbeat) =>
+  registerHandler('command:reply', (reply) => processor.processReply(hotel_id, reply));
+  registerHandler('device:report', (report) => processor.processReport(hotel_id, report));
+  registerHandler('device:heartbeat', (heartbeat) =>
     processor.processHeartbeat(hotel_id, heartbeat),
   );
 }

@@ -75,5 +75,3 @@ export async function startServer({ config, ...dependencies }: ServerDependencie
 
   return { port: (httpServer.address() as AddressInfo).port, context, httpApp, stop };
 }
-
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;

@@ -9,10 +9,8 @@ export const DEVICE_TYPES = [...ROOM_DEVICE_TYPES, 'area_door', 'lift'] as const
 export type DeviceType = (typeof DEVICE_TYPES)[number];
 
 export const AIRCON_MODES = ['cool', 'heat', 'fan', 'auto'] as const;
-export type AirconMode = (typeof AIRCON_MODES)[number];
 
 export const FAN_SPEEDS = ['low', 'med', 'high', 'auto'] as const;
-export type FanSpeed = (typeof FAN_SPEEDS)[number];
 
 /** Every state key with its value limits, which also apply to command params. */
 export const deviceStateSchema = z.strictObject({

@@ -73,6 +73,7 @@ function createInsertItem(attempt: CommandAttempt, { id, action, params, expires
 
 // FOR SHARE blocks a concurrent sign-out or stay change until this insert commits. SKIP LOCKED omits
 // an item whose session or stay is being changed, so that the other items never wait for it.
+// DISTINCT ON keeps one unlock per user and one item per command id; the omitted ones are repeated.
 const executeInsert = defineStatement<{ items: string }, { id: string }>(
   'insert_commands',
   `with item as (

@@ -94,4 +94,8 @@ test('pages, virtualizes and searches 100,000 stays', async ({ page, system, dat
   expect([...requestedValues.search]).toEqual(['guest98765@']);
   await surnames.click();
   await expect(page.getByText('AAA98765')).toBeVisible();
+
+  // The next test's `deleteRows` would check the foreign keys of each stay, which can take minutes.
+  await system.instance.stop();
+  await database.queryRows('truncate stays cascade');
 });
